@@ -1,0 +1,89 @@
+import { UNFINISHED_STATUSES } from '../tickets/status.js';
+import { getScopeFilters } from './queries.js';
+import { ANY_REGION } from './regions.js';
+
+export const NOTIFICATION_LIMIT = 50;
+const RECENT_TICKET_LIMIT = 20;
+const RECEIPT_LIMIT = 20;
+
+const createQuery = (member, collection, filters = [], options = {}) => ({
+  collection,
+  where: [...getScopeFilters(member), ...filters],
+  ...options,
+});
+
+const createDirectoryQuery = (member, collection) => createQuery(member, collection, [], { isIncremental: true });
+
+const createCatalogQuery = (member, collection) => ({
+  collection,
+  where: [['orgId', '==', member.orgId]],
+  isIncremental: true,
+});
+
+// The second query keeps a ticket in view when it finishes and leaves the first.
+const createTicketQueries = (member, statuses, filters = []) => [
+  createQuery(member, 'tickets', [...filters, ['status', 'in', statuses]]),
+  createQuery(member, 'tickets', filters, { orderBy: ['statusChangedAt', 'desc'], limit: RECENT_TICKET_LIMIT }),
+];
+
+const getCommonQueries = (member) => [
+  { collection: 'organizations', id: member.orgId },
+  {
+    collection: 'receipts',
+    where: [['userId', '==', member.id]],
+    orderBy: ['updatedAt', 'desc'],
+    limit: RECEIPT_LIMIT,
+  },
+  createQuery(member, 'notifications', [['userId', '==', member.id]], {
+    orderBy: ['at', 'desc'],
+    limit: NOTIFICATION_LIMIT,
+  }),
+  {
+    collection: 'attachments',
+    where: [
+      ['orgId', '==', member.orgId],
+      ['uploaderId', '==', member.id],
+      ['uploadState', 'in', ['pending', 'failed']],
+    ],
+  },
+];
+
+const getStaffQueries = (member) => [
+  { collection: 'hospitals', id: member.hospitalId },
+  createDirectoryQuery(member, 'machines'),
+  createDirectoryQuery(member, 'contracts'),
+  createCatalogQuery(member, 'guides'),
+  ...createTicketQueries(member, [...UNFINISHED_STATUSES, 'resolved']),
+];
+
+const getTechnicianQueries = (member) => {
+  const regionFilters = member.regions.includes(ANY_REGION) ? [] : [['region', 'in', [...member.regions, ANY_REGION]]];
+  return [
+    createQuery(member, 'tickets', [['status', '==', 'open'], ...regionFilters]),
+    ...createTicketQueries(member, UNFINISHED_STATUSES, [['technicianId', '==', member.id]]),
+  ];
+};
+
+const getManagerQueries = (member) => [
+  createDirectoryQuery(member, 'hospitals'),
+  createDirectoryQuery(member, 'machines'),
+  createDirectoryQuery(member, 'contracts'),
+  createCatalogQuery(member, 'machineModels'),
+  createCatalogQuery(member, 'guides'),
+  createQuery(member, 'memberships'),
+  createQuery(member, 'invites', [['status', '==', 'pending']]),
+  ...createTicketQueries(member, UNFINISHED_STATUSES),
+];
+
+const QUERIES_BY_ROLE = {
+  staff: getStaffQueries,
+  technician: getTechnicianQueries,
+  manager: getManagerQueries,
+  admin: getManagerQueries,
+};
+
+/**
+ * Returns the queries that stay subscribed while `member` is signed in. None grows with history.
+ * @returns {import('./queries.js').Query[]}
+ */
+export const getStandingQueries = (member) => [...getCommonQueries(member), ...QUERIES_BY_ROLE[member.role](member)];

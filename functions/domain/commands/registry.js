@@ -1,0 +1,25 @@
+import { attachmentCommands } from '../attachments/index.js';
+import { dispatchCommands } from '../dispatch/index.js';
+import { equipmentCommands } from '../equipment/index.js';
+import { hospitalCommands } from '../hospitals/index.js';
+import { jobCommands } from '../jobs/index.js';
+import { notificationCommands } from '../notifications/index.js';
+import { teamCommands } from '../team/index.js';
+import { ticketCommands } from '../tickets/index.js';
+
+/** @type {import('./definition.js').CommandDefinition[]} */
+export const COMMAND_DEFINITIONS = [
+  ...attachmentCommands,
+  ...dispatchCommands,
+  ...equipmentCommands,
+  ...hospitalCommands,
+  ...jobCommands,
+  ...notificationCommands,
+  ...teamCommands,
+  ...ticketCommands,
+];
+
+const definitionsByType = new Map(COMMAND_DEFINITIONS.map((definition) => [definition.type, definition]));
+
+/** Returns the definition of a command type, or undefined for an unknown type. */
+export const getCommandDefinition = (type) => definitionsByType.get(type);

@@ -1,0 +1,24 @@
+import { evaluateCommand } from './evaluation.js';
+
+/**
+ * Previews `commands`, in order, over the rows that `getSavedRow(collection, id)` returns. A command that is
+ * refused, or whose rows are not on the device, is skipped.
+ * @returns {Object<string, Map<string, object>>} The changed rows by collection and id. Each has `isPending`, and
+ *   `isLocalOnly` if it is an insert that the server has not confirmed.
+ */
+export const replayCommands = (commands, actor, getSavedRow) => {
+  const preview = {};
+  const getRow = ({ collection, id }) => preview[collection]?.get(id) ?? getSavedRow(collection, id);
+
+  for (const command of commands) {
+    const evaluation = evaluateCommand(command, actor, command.at);
+    let step = evaluation.next();
+    while (!step.done) step = evaluation.next(step.value.map(getRow));
+
+    for (const { collection, row, isInsert } of step.value.changes ?? []) {
+      preview[collection] ??= new Map();
+      preview[collection].set(row.id, { ...row, isPending: true, isLocalOnly: isInsert || Boolean(row.isLocalOnly) });
+    }
+  }
+  return preview;
+};

@@ -1,0 +1,5 @@
+import { markNotificationsRead } from './markNotificationsRead.js';
+
+export * from './markNotificationsRead.js';
+
+export const notificationCommands = [markNotificationsRead];

@@ -1,0 +1,6 @@
+import { inviteMember } from './inviteMember.js';
+
+export * from './inviteMember.js';
+export * from './membership.js';
+
+export const teamCommands = [inviteMember];

@@ -1,0 +1,39 @@
+/** Returns the hospital fields that tickets and visits carry, so that technicians read no hospital rows. */
+export const copyHospital = ({ name, address, lat, lng, contactName, contactPhone, regionName }) => ({
+  name,
+  address,
+  lat,
+  lng,
+  contactName,
+  contactPhone,
+  regionName,
+});
+
+/** Returns the machine fields that a ticket carries. */
+export const copyMachine = ({
+  name,
+  kind,
+  modelId,
+  serial,
+  assetTag,
+  udi,
+  location,
+  isProvisional,
+  recentServices,
+}) => ({
+  name,
+  kind,
+  modelId,
+  serial,
+  assetTag,
+  udi,
+  location,
+  isProvisional,
+  recentServices,
+});
+
+/** Returns the fields that name `member` as the technician of a ticket or visit. */
+export const copyTechnician = (member) => ({
+  technicianId: member.id,
+  technician: { name: member.displayName, phone: member.phone },
+});

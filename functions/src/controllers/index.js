@@ -1,0 +1,7 @@
+import { applyCommands } from './commandController.js';
+import { recordCrash } from './crashController.js';
+import { acceptInvite, createOrganization } from './onboardingController.js';
+import { requestCode, verifyCode } from './signInController.js';
+
+/** @type {Object<string, import('../services/controllerService.js').Controller>} */
+export const CONTROLLERS = { acceptInvite, applyCommands, createOrganization, recordCrash, requestCode, verifyCode };

@@ -1,0 +1,30 @@
+import { Text } from 'react-native';
+import { useTheme } from '../../hooks/useTheme';
+import { TYPOGRAPHY } from '../../theme/tokens';
+
+export const AppText = ({ variant = 'body', tone = 'text', isCentered, style, ...textProps }) => {
+  const { colors } = useTheme();
+  return (
+    <Text
+      style={[
+        TYPOGRAPHY[variant],
+        { color: colors[tone], flexShrink: 1 },
+        isCentered && { textAlign: 'center' },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+};
+
+export const ErrorText = ({ children }) =>
+  children ? (
+    <AppText variant="label" tone="danger" role="alert">
+      {children}
+    </AppText>
+  ) : null;
+
+/** A lucide icon in a theme colour, hidden from screen readers. */
+export const AppIcon = ({ icon: Icon, tone = 'text', size = 20 }) => (
+  <Icon color={useTheme().colors[tone]} size={size} aria-hidden style={{ flexShrink: 0 }} />
+);

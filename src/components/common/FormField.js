@@ -1,0 +1,15 @@
+import { TextField } from './TextField';
+
+/** Binds a control that takes `value`, `onChange` and `error` to the field `name` of `form`. */
+export const FormField = ({ form, name, control: Control = TextField, ...controlProps }) => (
+  <form.Field name={name}>
+    {(field) => (
+      <Control
+        value={field.state.value}
+        onChange={field.handleChange}
+        error={field.state.meta.errors[0]}
+        {...controlProps}
+      />
+    )}
+  </form.Field>
+);

@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomInset, useScreenFrame } from '../../hooks/useScreenFrame';
+import { useStyles } from '../../hooks/useTheme';
+import { CONTENT_MAX_WIDTH, SPACE } from '../../theme/tokens';
+import { SyncBanner } from '../sync/SyncBanner';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Row, Stack } from './Layout';
+
+const PageHeader = ({ title, eyebrow, actions }) => {
+  const navigation = useNavigation();
+  const { isTopLevel } = useScreenFrame();
+  return (
+    <Row gap="md">
+      {!isTopLevel && <IconButton icon={ArrowLeft} label="Back" onPress={() => navigation.goBack()} />}
+      <Stack gap="none" isFlexible>
+        {Boolean(eyebrow) && (
+          <AppText variant="detail" tone="textSecondary" numberOfLines={1}>
+            {eyebrow}
+          </AppText>
+        )}
+        <AppText variant={isTopLevel ? 'display' : 'title'} role="heading" aria-level={1} numberOfLines={2}>
+          {title}
+        </AppText>
+      </Stack>
+      {actions && <Row>{actions}</Row>}
+    </Row>
+  );
+};
+
+/**
+ * The frame of every signed-in screen. `toolbar` stays under the header, and `footer` at the bottom. The children
+ * scroll, unless `isList` says that they are a `LiveList`.
+ */
+export const Page = ({ toolbar, footer, isList, isWide, children, ...headerProps }) => {
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const bottomPadding = { paddingBottom: useBottomInset() + SPACE.md };
+  const column = [styles.column, isWide && styles.wideColumn];
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.page, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
+    >
+      <Stack style={[column, styles.header]}>
+        <PageHeader {...headerProps} />
+        <SyncBanner />
+        {toolbar && <Stack gap="sm">{toolbar}</Stack>}
+      </Stack>
+      {isList ? (
+        <View style={[column, styles.list]}>{children}</View>
+      ) : (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[column, styles.content, !footer && bottomPadding]}
+        >
+          {children}
+        </ScrollView>
+      )}
+      {footer && (
+        <View style={styles.footer}>
+          <Stack gap="sm" style={[column, styles.footerContent, bottomPadding]}>
+            {footer}
+          </Stack>
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+};
+
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    page: { flex: 1, backgroundColor: colors.background },
+    column: { width: '100%', maxWidth: CONTENT_MAX_WIDTH.narrow, alignSelf: 'center' },
+    wideColumn: { maxWidth: CONTENT_MAX_WIDTH.wide },
+    header: { paddingHorizontal: SPACE.md, paddingTop: SPACE.md, paddingBottom: SPACE.sm },
+    list: { flex: 1 },
+    content: { gap: SPACE.lg, padding: SPACE.md, paddingTop: SPACE.sm },
+    footer: { borderTopWidth: 1, borderTopColor: colors.border },
+    footerContent: { padding: SPACE.md },
+  });

@@ -1,0 +1,44 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { useTheme } from '../../hooks/useTheme';
+import { MIN_TARGET_SIZE, SPACE } from '../../theme/tokens';
+import { AppIcon } from './AppText';
+import { useControlStyles } from './FieldFrame';
+import { Touchable } from './Touchable';
+
+export const SearchField = ({ label, value, onChange }) => {
+  const controlStyles = useControlStyles();
+  return (
+    <View style={styles.container}>
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={useTheme().colors.textQuiet}
+        value={value}
+        onChangeText={onChange}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={[controlStyles.box, controlStyles.text, styles.input, value !== '' && styles.clearable]}
+      />
+      <View style={styles.icon}>
+        <AppIcon icon={Search} tone="textQuiet" />
+      </View>
+      {value !== '' && (
+        <Touchable aria-label="Clear search" onPress={() => onChange('')} style={styles.clear}>
+          <AppIcon icon={X} tone="textQuiet" />
+        </Touchable>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: { justifyContent: 'center' },
+  input: { paddingLeft: MIN_TARGET_SIZE },
+  clearable: { paddingRight: MIN_TARGET_SIZE },
+  icon: { position: 'absolute', left: SPACE.md, pointerEvents: 'none' },
+  clear: { position: 'absolute', right: SPACE.xs, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,14 @@
+import { PENDING_PILL } from '../tickets/ticketPills';
+
+export const HOSPITAL_PRESENTER = {
+  getSearchFields: ({ name, address, regionName }) => [name, address, regionName],
+  getCardProps: (hospital) => ({
+    title: hospital.name,
+    detail: hospital.address,
+    pills: [
+      hospital.regionName && { label: hospital.regionName },
+      hospital.lat === null && { label: 'No position', tone: 'warning' },
+      hospital.isPending && PENDING_PILL,
+    ],
+  }),
+};

@@ -1,0 +1,50 @@
+import { isOverdue } from '@mendward/domain';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { useIsClaimUnconfirmed } from '../../hooks/useIsClaimUnconfirmed';
+import { useNow } from '../../hooks/useNow';
+import { useMember } from '../../hooks/useSession';
+import { SPACE } from '../../theme/tokens';
+import { joinDetails } from '../../utils/format';
+import { AppText, Card, PillRow, Row, Stack, Touchable } from '../common';
+import { getTicketPills } from './ticketPills';
+
+/** `children` are actions, which sit below the area that opens the ticket. */
+export const TicketCard = ({ ticket, children }) => {
+  const navigation = useNavigation();
+  const now = useNow();
+  const isStaff = useMember().role === 'staff';
+  const claimPill = useIsClaimUnconfirmed(ticket) && { label: 'Not yours yet', tone: 'warning' };
+  const location = joinDetails(!isStaff && ticket.hospital.name, ticket.machine.location);
+
+  return (
+    <Card gap="md" tone={isOverdue(ticket, now) && !ticket.isLocalOnly ? 'danger' : undefined}>
+      <Touchable onPress={() => navigation.navigate('Ticket', { id: ticket.id })} style={styles.summary}>
+        <Row style={styles.titleRow}>
+          <Stack gap="none" isFlexible>
+            <AppText variant="heading">{ticket.machine.name}</AppText>
+            {location !== '' && (
+              <AppText variant="detail" tone="textQuiet">
+                {location}
+              </AppText>
+            )}
+          </Stack>
+          <AppText variant="caption" tone="textQuiet" style={styles.reference}>
+            {ticket.reference}
+          </AppText>
+        </Row>
+        <AppText variant="detail" tone="textSecondary" numberOfLines={2}>
+          {ticket.description}
+        </AppText>
+        <PillRow pills={[claimPill, ...getTicketPills(ticket, now)]} />
+      </Touchable>
+      {children}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  summary: { gap: SPACE.sm },
+  titleRow: { alignItems: 'flex-start' },
+  reference: { flexShrink: 0, marginTop: SPACE.xs },
+});

@@ -1,0 +1,26 @@
+import { HOUR_MS, isOverdue, isUnfinished, PRIORITY_LABELS, TICKET_STATUS_LABELS } from '@mendward/domain';
+import Clock from 'lucide-react-native/icons/clock';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { PRIORITY_TONES, TICKET_STATUS_TONES } from '../../theme/tones';
+import { formatDuration } from '../../utils/format';
+
+export const PENDING_PILL = { label: 'Not sent yet', tone: 'warning', icon: CloudUpload };
+
+const getDuePill = (ticket, now) => {
+  if (isOverdue(ticket, now))
+    return { label: `Overdue by ${formatDuration(now - ticket.slaDueAt)}`, tone: 'danger', icon: Clock };
+  const remainingMs = ticket.slaDueAt - now;
+  return {
+    label: `${formatDuration(remainingMs)} left`,
+    tone: remainingMs < HOUR_MS ? 'warning' : 'textSecondary',
+    icon: Clock,
+  };
+};
+
+/** A ticket that the server has not received has no status and no due time yet. */
+export const getTicketPills = (ticket, now) => [
+  ticket.isPending && PENDING_PILL,
+  !ticket.isLocalOnly && { label: TICKET_STATUS_LABELS[ticket.status], tone: TICKET_STATUS_TONES[ticket.status] },
+  ticket.priority !== 'normal' && { label: PRIORITY_LABELS[ticket.priority], tone: PRIORITY_TONES[ticket.priority] },
+  !ticket.isLocalOnly && isUnfinished(ticket) && getDuePill(ticket, now),
+];

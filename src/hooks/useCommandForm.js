@@ -1,0 +1,38 @@
+import { useStore } from '@tanstack/react-form';
+import { useSchemaForm } from './useSchemaForm';
+import { useServices } from './useServices';
+import { useSession } from './useSession';
+
+/**
+ * A form that sends one command. What is typed is saved under `draftKey` until then, and restored after a restart.
+ * `schema` replaces the command's own where the form needs extra checks; its output is the payload.
+ */
+export const useCommandForm = ({
+  definition,
+  schema = definition.schema,
+  draftKey,
+  defaultValues,
+  toInput,
+  onSent,
+}) => {
+  const { reportError } = useServices();
+  const { sync, draftStore } = useSession();
+  const saveDraft = async (values) => {
+    if (draftKey) await draftStore.setState({ [draftKey]: values }).catch((error) => reportError(error, 'saveDraft'));
+  };
+
+  return useSchemaForm({
+    schema,
+    toInput,
+    defaultValues: { ...defaultValues, ...draftStore.getState()[draftKey] },
+    onChange: saveDraft,
+    onSubmit: async (payload) => {
+      await sync.send(definition, payload);
+      await saveDraft(undefined);
+      onSent(payload);
+    },
+  });
+};
+
+/** Returns the current value of one field of `form`. */
+export const useFieldValue = (form, name) => useStore(form.store, (state) => state.values[name]);

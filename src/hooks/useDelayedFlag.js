@@ -1,0 +1,16 @@
+import { useEffect, useState } from 'react';
+
+/** Returns true once `flag` has been true for `delayMs` without interruption. */
+export const useDelayedFlag = (flag, delayMs) => {
+  const [hasElapsed, setHasElapsed] = useState(false);
+
+  useEffect(() => {
+    if (!flag) return undefined;
+    const timer = setTimeout(() => setHasElapsed(true), delayMs);
+    return () => {
+      clearTimeout(timer);
+      setHasElapsed(false);
+    };
+  }, [flag, delayMs]);
+  return flag && hasElapsed;
+};

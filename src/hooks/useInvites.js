@@ -1,0 +1,24 @@
+import { useEffect, useState } from 'react';
+import { useServices } from './useServices';
+
+/** Returns the pending invitations addressed to `email`, live. */
+export const useInvites = (email) => {
+  const { api, reportError } = useServices();
+  const [invites, setInvites] = useState([]);
+
+  useEffect(() => {
+    const query = {
+      collection: 'invites',
+      where: [
+        ['email', '==', email],
+        ['status', '==', 'pending'],
+      ],
+    };
+    return api.subscribeToQuery(
+      query,
+      ({ rows }) => setInvites(rows),
+      (error) => reportError(error, 'listen:invites'),
+    );
+  }, [api, email, reportError]);
+  return invites;
+};

@@ -1,0 +1,25 @@
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import House from 'lucide-react-native/icons/house';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import { MachineScreen } from '../screens/shared/MachineScreen';
+import { NewTicketScreen } from '../screens/shared/NewTicketScreen';
+import { MachinesScreen } from '../screens/staff/MachinesScreen';
+import { StaffHomeScreen } from '../screens/staff/StaffHomeScreen';
+import { StaffTicketScreen } from '../screens/staff/StaffTicketScreen';
+import { StaffTicketsScreen } from '../screens/staff/StaffTicketsScreen';
+import { PROFILE_TAB, SHARED_SCREENS } from './sharedRoutes';
+
+export const STAFF_ROUTES = {
+  tabs: [
+    { name: 'Home', path: '', label: 'Home', icon: House, component: StaffHomeScreen },
+    { name: 'Tickets', path: 'tickets', label: 'Tickets', icon: ClipboardList, component: StaffTicketsScreen },
+    { name: 'Machines', path: 'machines', label: 'Machines', icon: Stethoscope, component: MachinesScreen },
+    PROFILE_TAB,
+  ],
+  screens: [
+    { name: 'Ticket', path: 'ticket/:id', component: StaffTicketScreen },
+    { name: 'Machine', path: 'machine/:id', component: MachineScreen },
+    { name: 'NewTicket', path: 'new-ticket', component: NewTicketScreen },
+    ...SHARED_SCREENS,
+  ],
+};

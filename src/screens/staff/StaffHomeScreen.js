@@ -1,0 +1,68 @@
+import { isUnfinished } from '@mendward/domain';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Plus from 'lucide-react-native/icons/plus';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { Button, FigureTiles, Hero, LiveList, Row, Section, Stack } from '../../components/common';
+import { HomePage } from '../../components/notifications/HomePage';
+import { TicketCard } from '../../components/tickets/TicketCard';
+import { compareNewestFirst, STAGE_FILTERS } from '../../components/tickets/ticketFilters';
+import { useRow, useRows } from '../../hooks/useRows';
+import { useMember } from '../../hooks/useSession';
+
+export const StaffHomeScreen = ({ navigation }) => {
+  const hospital = useRow('hospitals', useMember().hospitalId).row;
+  const tickets = useRows('tickets');
+  const faultyCount = useRows('machines').rows.filter((machine) => machine.status === 'faulty').length;
+  const openTickets = tickets.rows.filter(isUnfinished).sort(compareNewestFirst);
+  const resolvedTickets = tickets.rows.filter((ticket) => ticket.status === 'resolved');
+  const showTickets = (filter) => navigation.navigate('Tickets', { filter });
+
+  const header = (
+    <Stack>
+      <Hero
+        eyebrow={hospital?.name}
+        value={tickets.isLoading ? '–' : openTickets.length}
+        label={openTickets.length === 1 ? 'open ticket' : 'open tickets'}
+        onPress={() => showTickets('open')}
+        chips={[
+          {
+            label: `${resolvedTickets.length} to confirm`,
+            icon: CircleCheck,
+            tone: 'good',
+            onPress: () => showTickets('resolved'),
+          },
+          {
+            label: `${faultyCount} faulty`,
+            icon: TriangleAlert,
+            tone: 'danger',
+            onPress: () => navigation.navigate('Machines', { filter: 'faulty' }),
+          },
+        ]}
+      />
+      <FigureTiles
+        tiles={STAGE_FILTERS.map(({ value, label, tone, matches }) => ({
+          label,
+          tone,
+          value: openTickets.filter(matches).length,
+          onPress: () => showTickets(value),
+        }))}
+      />
+      <Row isWrapping>
+        <Button icon={Plus} label="Report an issue" isFlexible onPress={() => navigation.navigate('NewTicket')} />
+      </Row>
+      <Section title="Your hospital’s tickets" />
+    </Stack>
+  );
+
+  return (
+    <HomePage isList>
+      <LiveList
+        source={{ ...tickets, rows: [...resolvedTickets, ...openTickets] }}
+        header={header}
+        empty="Nothing is waiting. If a machine plays up, report it here."
+        emptyIcon={CircleCheck}
+        renderRow={(ticket) => <TicketCard ticket={ticket} />}
+      />
+    </HomePage>
+  );
+};

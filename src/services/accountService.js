@@ -1,0 +1,81 @@
+import { getAccessKey } from '@mendward/domain';
+import pLimit from 'p-limit';
+import { useAccountStore } from '../store/useAccountStore';
+import { usePreferencesStore } from '../store/usePreferencesStore';
+import { useSessionStore } from '../store/useSessionStore';
+import { callServer } from './callService';
+
+const RESUBSCRIBE_DELAY_MS = 5000;
+
+/** Follows the signed-in user and their membership, and keeps one session running for an active member. */
+export const createAccountService = ({ api, reportError, startSession }) => {
+  const runExclusive = pLimit(1);
+  let unsubscribeFromMembership = () => {};
+
+  const reconcileSession = () =>
+    runExclusive(async () => {
+      const { member } = useAccountStore.getState();
+      const { session } = useSessionStore.getState();
+      const accessKey = member?.active ? getAccessKey(member) : undefined;
+      if (session?.accessKey === accessKey) return;
+
+      useSessionStore.setState({ session: null });
+      await session?.end().catch((error) => reportError(error, 'endSession'));
+      if (accessKey) useSessionStore.setState({ session: await startSession(member) });
+    });
+
+  const updateAccount = (fields) =>
+    Promise.all([useAccountStore.setState(fields), reconcileSession()]).catch((error) =>
+      reportError(error, 'updateAccount'),
+    );
+
+  const subscribeToMembership = () => {
+    unsubscribeFromMembership();
+    const { user } = useAccountStore.getState();
+    if (!user) return;
+
+    unsubscribeFromMembership = api.subscribeToQuery(
+      { collection: 'memberships', id: user.id },
+      ({ rows, isCurrent }) => {
+        if (isCurrent) updateAccount({ member: rows[0] ?? null, isMembershipKnown: true });
+      },
+      () => setTimeout(subscribeToMembership, RESUBSCRIBE_DELAY_MS),
+    );
+  };
+
+  const setUser = async (user) => {
+    unsubscribeFromMembership();
+    if (user?.id !== useAccountStore.getState().user?.id)
+      await updateAccount({ user, member: null, isMembershipKnown: false });
+    subscribeToMembership();
+  };
+
+  const restoreAccount = async () => {
+    await Promise.all([useAccountStore.persist.rehydrate(), usePreferencesStore.persist.rehydrate()]);
+    await reconcileSession().catch((error) => reportError(error, 'restoreSession'));
+    useSessionStore.setState({ isRestored: true });
+    api.subscribeToUser(setUser);
+  };
+
+  const joinOrganization = async (functionName, input) => {
+    const { member } = await callServer(api, functionName, input);
+    await updateAccount({ member, isMembershipKnown: true });
+  };
+
+  return {
+    /** Resolves once the saved account, and its session if it has one, have loaded. */
+    restored: restoreAccount(),
+    requestCode: (email) => callServer(api, 'requestCode', { email }),
+    verifyCode: async (email, code) => {
+      const { token } = await callServer(api, 'verifyCode', { email, code });
+      await api.signInWithToken(token);
+    },
+    createOrganization: (details) => joinOrganization('createOrganization', details),
+    acceptInvite: (inviteId) => joinOrganization('acceptInvite', { inviteId }),
+    signOut: async () => {
+      // The session ends first, so that no listener outlives the credentials it was authorized with.
+      await setUser(null);
+      await api.signOut();
+    },
+  };
+};

@@ -1,0 +1,25 @@
+import { getAccessKey } from '@mendward/domain';
+import { getUserKey } from '../config/storageKeys';
+import { createPersistedStore } from '../store/createPersistedStore';
+import { startAlerts } from './alertService';
+import { watchConnectivity } from './connectivityService';
+import { startUploads } from './media/uploadService';
+import { startSync } from './sync/syncService';
+
+/** Starts everything that runs for one member with one level of access. `end` stops it and erases the cache. */
+export const startSession = async (member, services) => {
+  const draftStore = createPersistedStore(services.storage, getUserKey(member.id, 'drafts'), {});
+  const [sync] = await Promise.all([startSync(member, services), draftStore.persist.rehydrate()]);
+  const uploads = await startUploads(member, sync, services);
+  const alerts = startAlerts(member, sync, services);
+  const connectivity = watchConnectivity(sync);
+
+  return {
+    accessKey: getAccessKey(member),
+    sync,
+    uploads,
+    alerts,
+    draftStore,
+    end: () => Promise.all([connectivity, alerts, uploads, sync].map((service) => service.stop())),
+  };
+};

@@ -1,0 +1,30 @@
+const indexesByRows = new WeakMap();
+
+/** Returns the React Query key under which a live query's rows are cached. */
+export const getQueryKey = (query) => [query.collection, query];
+
+/** Returns `rows` as a map by id. The map is built once per array. */
+export const indexRows = (rows) => {
+  if (!indexesByRows.has(rows)) indexesByRows.set(rows, new Map(rows.map((row) => [row.id, row])));
+  return indexesByRows.get(rows);
+};
+
+const selectNewer = (current, candidate) =>
+  !current || candidate?.updatedAt > current.updatedAt ? candidate : current;
+
+/** Returns the newest cached version of a row, from any query. */
+export const findCachedRow = (queryClient, collection, id) =>
+  queryClient
+    .getQueriesData({ queryKey: [collection] })
+    .map(([, rows]) => rows && indexRows(rows).get(id))
+    .reduce(selectNewer, undefined);
+
+/** Merges query results by id, keeping the newest version of each row, then lays `previewRows` over them. */
+export const mergeRows = (rowLists, previewRows) => {
+  if (rowLists.length === 1 && !previewRows) return rowLists[0] ?? [];
+
+  const rowsById = new Map();
+  for (const rows of rowLists) rows?.forEach((row) => rowsById.set(row.id, selectNewer(rowsById.get(row.id), row)));
+  previewRows?.forEach((row) => rowsById.set(row.id, row));
+  return [...rowsById.values()];
+};

@@ -1,0 +1,1 @@
+export const getRandomBytes = (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount));

@@ -1,0 +1,29 @@
+import { test as baseTest, expect } from '@playwright/test';
+import { openDevice } from '../support/device.mjs';
+import { emulatorServices } from '../support/emulatorServices.mjs';
+import { createTestCompany } from '../support/testCompany.mjs';
+
+export { expect };
+
+export const test = baseTest.extend({
+  /** A new company on the emulators. */
+  company: async ({}, provide) => provide(await createTestCompany(emulatorServices)),
+
+  /** `openApp(person?)` opens a device. The test fails if one logs an error or makes a request beyond loopback. */
+  openApp: async ({ browser }, provide, testInfo) => {
+    const devices = [];
+    await provide(async (person, contextOptions) => {
+      const device = await openDevice(browser, contextOptions);
+      devices.push(device);
+      if (person) await device.signIn(person.email);
+      return device;
+    });
+
+    for (const [index, device] of devices.entries()) {
+      if (testInfo.status !== 'passed')
+        await device.page.screenshot({ path: testInfo.outputPath(`device-${index}.png`) });
+      await device.close();
+    }
+    expect(devices.flatMap((device) => device.problems)).toEqual([]);
+  },
+});
