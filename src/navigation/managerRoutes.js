@@ -17,6 +17,9 @@ import { MoreScreen } from '../screens/manager/MoreScreen';
 import { TeamScreen } from '../screens/manager/TeamScreen';
 import { MachineScreen } from '../screens/shared/MachineScreen';
 import { NewTicketScreen } from '../screens/shared/NewTicketScreen';
+import { MANAGER_GUIDE_SCREENS } from './guideRoutes';
+import { IMPORT_SCREENS } from './importRoutes';
+import { MANAGER_LABEL_SCREENS } from './labelRoutes';
 import { PROFILE_TAB, SHARED_SCREENS } from './sharedRoutes';
 
 const RAIL_ONLY_TABS = [
@@ -44,6 +47,9 @@ export const MANAGER_ROUTES = {
     { name: 'MachineForm', path: 'machine-form', component: MachineFormScreen },
     { name: 'ModelForm', path: 'model-form', component: ModelFormScreen },
     { name: 'Invite', path: 'invite', component: InviteScreen },
+    ...IMPORT_SCREENS,
+    ...MANAGER_GUIDE_SCREENS,
+    ...MANAGER_LABEL_SCREENS,
     ...SHARED_SCREENS,
   ],
 };

@@ -7,6 +7,8 @@ import { MachinesScreen } from '../screens/staff/MachinesScreen';
 import { StaffHomeScreen } from '../screens/staff/StaffHomeScreen';
 import { StaffTicketScreen } from '../screens/staff/StaffTicketScreen';
 import { StaffTicketsScreen } from '../screens/staff/StaffTicketsScreen';
+import { STAFF_GUIDE_SCREENS } from './guideRoutes';
+import { STAFF_LABEL_SCREENS } from './labelRoutes';
 import { PROFILE_TAB, SHARED_SCREENS } from './sharedRoutes';
 
 export const STAFF_ROUTES = {
@@ -20,6 +22,8 @@ export const STAFF_ROUTES = {
     { name: 'Ticket', path: 'ticket/:id', component: StaffTicketScreen },
     { name: 'Machine', path: 'machine/:id', component: MachineScreen },
     { name: 'NewTicket', path: 'new-ticket', component: NewTicketScreen },
+    ...STAFF_GUIDE_SCREENS,
+    ...STAFF_LABEL_SCREENS,
     ...SHARED_SCREENS,
   ],
 };

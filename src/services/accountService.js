@@ -37,7 +37,8 @@ export const createAccountService = ({ api, reportError, startSession }) => {
     unsubscribeFromMembership = api.subscribeToQuery(
       { collection: 'memberships', id: user.id },
       ({ rows, isCurrent }) => {
-        if (isCurrent) updateAccount({ member: rows[0] ?? null, isMembershipKnown: true });
+        // A membership is deactivated, never deleted, so an empty snapshot does not replace a known one.
+        if (isCurrent) updateAccount({ member: rows[0] ?? useAccountStore.getState().member, isMembershipKnown: true });
       },
       () => setTimeout(subscribeToMembership, RESUBSCRIBE_DELAY_MS),
     );

@@ -1,6 +1,8 @@
 import { attachmentCommands } from '../attachments/index.js';
 import { dispatchCommands } from '../dispatch/index.js';
 import { equipmentCommands } from '../equipment/index.js';
+import { etaCommands } from '../eta/index.js';
+import { guideCommands } from '../guides/index.js';
 import { hospitalCommands } from '../hospitals/index.js';
 import { jobCommands } from '../jobs/index.js';
 import { notificationCommands } from '../notifications/index.js';
@@ -12,6 +14,8 @@ export const COMMAND_DEFINITIONS = [
   ...attachmentCommands,
   ...dispatchCommands,
   ...equipmentCommands,
+  ...etaCommands,
+  ...guideCommands,
   ...hospitalCommands,
   ...jobCommands,
   ...notificationCommands,

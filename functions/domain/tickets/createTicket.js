@@ -3,6 +3,7 @@ import { MANAGER_ROLES } from '../access/roles.js';
 import { createAttachmentListSchema, insertAttachments } from '../attachments/attachment.js';
 import { insertRow, NOT_FOUND, readRequired, refuse } from '../commands/definition.js';
 import { createSelectionSchema, MAX_NOTE_LENGTH } from '../common/fields.js';
+import { diagnosisAnswersSchema } from '../guides/answers.js';
 import { copyHospital, copyMachine } from './copies.js';
 import { addTicketEvent } from './events.js';
 import { getSlaDueAt, PRIORITIES } from './priority.js';
@@ -33,6 +34,7 @@ export const openTicket = (fields, context) => {
     technician: null,
     isMachineUsable: true,
     isHarmReported: false,
+    diagnosisAnswers: [],
     status: 'open',
     statusTimes: { open: now },
     statusChangedAt: now,
@@ -62,6 +64,7 @@ export const createTicket = {
     description: descriptionSchema,
     isMachineUsable: z.boolean().default(true),
     isHarmReported: z.boolean().default(false),
+    diagnosisAnswers: diagnosisAnswersSchema.default([]),
     attachments: createAttachmentListSchema().default([]),
   }),
   reads: {

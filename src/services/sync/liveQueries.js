@@ -53,7 +53,9 @@ export const createLiveQueries = ({ api, queryClient, onChange, onConnectionChan
     const { query, hash } = subscription;
     const handleResult = ({ rows, isCurrent }) => {
       subscription.isCurrent = isCurrent;
-      if (isCurrent) subscription.bufferedRows = rows;
+      // Rows are archived, never deleted, so a document's empty snapshot does not replace its saved row.
+      const isEmptyDocument = Boolean(query.id) && rows.length === 0;
+      if (isCurrent && !isEmptyDocument) subscription.bufferedRows = rows;
       if (isCurrent && errorStore.getState()[hash]) errorStore.setState({ [hash]: null });
       if (query.collection === 'receipts') onConnectionChange(isCurrent);
     };

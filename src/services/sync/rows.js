@@ -12,10 +12,10 @@ export const indexRows = (rows) => {
 const selectNewer = (current, candidate) =>
   !current || candidate?.updatedAt > current.updatedAt ? candidate : current;
 
-/** Returns the newest cached version of a row, from any query. */
-export const findCachedRow = (queryClient, collection, id) =>
+/** Returns the newest cached version of a row, from the queries that satisfy `predicate`, or from any. */
+export const findCachedRow = (queryClient, collection, id, predicate) =>
   queryClient
-    .getQueriesData({ queryKey: [collection] })
+    .getQueriesData({ queryKey: [collection], predicate })
     .map(([, rows]) => rows && indexRows(rows).get(id))
     .reduce(selectNewer, undefined);
 

@@ -6,7 +6,7 @@ import { createDetailSubscriptions } from './detailSubscriptions';
 import { createLiveQueries } from './liveQueries';
 import { createOutbox } from './outbox';
 import { createOutboxSender } from './outboxSender';
-import { isReflectedInCache } from './receipts';
+import { partitionEntries } from './receipts';
 import { findCachedRow, getQueryKey, mergeRows } from './rows';
 import { loadServerClock } from './serverClock';
 
@@ -33,13 +33,14 @@ export const startSync = async (member, { api, storage, reportError }) => {
       viewStore.getState().preview[collection],
     );
 
+  const getLiveRow = (collection, id) =>
+    findCachedRow(queryClient, collection, id, ({ queryKey }) => liveQueries.isSubscribed(queryKey));
+  const partitionOutbox = () =>
+    partitionEntries(outbox.getEntries(), { receipts: getRows('receipts'), member, getLiveRow });
+
   const updateView = () => {
     if (isStopped) return;
-    const receipts = getRows('receipts');
-    const waitingEntries = outbox
-      .getEntries()
-      .filter((entry) => !entry.refusal && !isReflectedInCache(entry, receipts));
-    const commands = waitingEntries.map((entry) => entry.command);
+    const commands = partitionOutbox().waiting.map((entry) => entry.command);
     viewStore.setState({
       preview: replayCommands(commands, member, (collection, id) => findCachedRow(queryClient, collection, id)),
     });
@@ -49,9 +50,10 @@ export const startSync = async (member, { api, storage, reportError }) => {
   // A command leaves the outbox only after a cache that includes its result has been saved.
   const saveAndSettle = async () => {
     saveTimer = null;
-    const receipts = getRows('receipts');
-    await Promise.all([persistence.save(), outbox.recordOutcomes(receipts)]);
-    const settled = outbox.getEntries().filter((entry) => !entry.refusal && isReflectedInCache(entry, receipts));
+    await outbox.recordOutcomes(getRows('receipts'));
+    if (isStopped) return;
+    const settled = partitionOutbox().reflected;
+    await persistence.save();
     if (settled.length === 0) return;
     await Promise.all([...settleListeners].flatMap((listener) => settled.map((entry) => listener(entry.command))));
     await outbox.remove(settled);

@@ -1,0 +1,3 @@
+export * from './answers.js';
+
+export const guideCommands = [];

@@ -1,0 +1,1 @@
+export const MAX_IMPORT_ROW_COUNT = 50_000;

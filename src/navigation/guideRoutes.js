@@ -1,0 +1,2 @@
+export const STAFF_GUIDE_SCREENS = [];
+export const MANAGER_GUIDE_SCREENS = [];
