@@ -23,3 +23,9 @@ jest.mock('expo-linking', () => ({ createURL: () => 'mendward://' }));
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: () => {} }) }));
 jest.mock('expo-video', () => ({ useVideoPlayer: () => ({}), VideoView: 'VideoView' }));
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('expo-camera', () => ({
+  CameraView: 'CameraView',
+  useCameraPermissions: jest.fn(() => [{ granted: true }]),
+}));
+jest.mock('react-native-signature-canvas', () => 'SignatureCanvas');
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));

@@ -1,0 +1,7 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const productionConfig = require('../metro.config');
+
+const config = getDefaultConfig(__dirname);
+config.resolver.assetExts = productionConfig.resolver.assetExts;
+
+module.exports = config;
