@@ -1,3 +1,13 @@
-export * from './answers.js';
+import { deleteGuide } from './deleteGuide.js';
+import { logDiagnosis } from './logDiagnosis.js';
+import { saveGuide } from './saveGuide.js';
 
-export const guideCommands = [];
+export * from './answers.js';
+export * from './deleteGuide.js';
+export * from './diagnosis.js';
+export * from './imageKey.js';
+export * from './logDiagnosis.js';
+export * from './saveGuide.js';
+export * from './steps.js';
+
+export const guideCommands = [saveGuide, deleteGuide, logDiagnosis];

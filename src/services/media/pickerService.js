@@ -40,12 +40,12 @@ export const getAssetKind = (asset) => (asset.type === 'video' ? 'video' : 'phot
 
 /**
  * Opens the camera or the library, and resolves to the picked assets.
- * @param {{ source: 'camera'|'library', mediaTypes: ('images'|'videos')[] }} options
+ * @param {{ source: 'camera'|'library', mediaTypes: ('images'|'videos')[], allowsMultipleSelection?: boolean }} options
  */
-export const pickAssets = async ({ source, mediaTypes }) => {
+export const pickAssets = async ({ source, mediaTypes, allowsMultipleSelection = true }) => {
   const options = { mediaTypes, videoMaxDuration: MEDIA_LIMITS.video.maxSeconds };
   if (source === 'library') {
-    return (await ImagePicker.launchImageLibraryAsync({ ...options, allowsMultipleSelection: true })).assets ?? [];
+    return (await ImagePicker.launchImageLibraryAsync({ ...options, allowsMultipleSelection })).assets ?? [];
   }
   const { granted } = await ImagePicker.requestCameraPermissionsAsync();
   if (!granted) throw new UserError('The camera is switched off for Mendward. Choose from your library instead.');

@@ -1,0 +1,20 @@
+import { logDiagnosis, mergeDiagnosisIntoDraft } from '@mendward/domain';
+import { useState } from 'react';
+import { createId } from '../utils/createId';
+import { useSession } from './useSession';
+
+/** Returns the actions that record the outcome of one self-diagnosis of the machine `machineId`. */
+export const useDiagnosisRun = (machineId) => {
+  const { sync, draftStore } = useSession();
+  const [id] = useState(createId);
+  const draftKey = `ticket:${machineId}`;
+
+  return {
+    recordResolved: (answers) => sync.send(logDiagnosis, { id, machineId, answers, resolved: true }),
+    /** Also adds the diagnosis to the machine's ticket draft. */
+    recordUnresolved: async (diagnosis) => {
+      await sync.send(logDiagnosis, { id, machineId, answers: diagnosis.answers, resolved: false });
+      await draftStore.setState((drafts) => ({ [draftKey]: mergeDiagnosisIntoDraft(drafts[draftKey], diagnosis) }));
+    },
+  };
+};
