@@ -1,1 +1,3 @@
-export const LABEL_LINK_PREFIX = 'mendward://label/';
+export * from './labelLink.js';
+export * from './matchCode.js';
+export * from './udi.js';
