@@ -24,6 +24,8 @@ module.exports = {
     package: APP_ID,
     // A restored backup would bring one user's cached rows and outbox to another phone.
     allowBackup: false,
+    // expo-task-manager delivers locations through persisted jobs, which Android refuses without this permission.
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
     adaptiveIcon: { foregroundImage: resolvePath('assets/adaptive-icon.png'), backgroundColor: NAVY },
   },
   web: { favicon: resolvePath('assets/mark.png') },

@@ -35,7 +35,7 @@ const restrictLayer = (layer) => {
 };
 
 module.exports = defineConfig([
-  globalIgnores(['dist', '**/.cache', '**/.expo']),
+  globalIgnores(['dist', 'assets/map', '**/.cache', '**/.expo']),
   expoConfig,
   {
     languageOptions: { ecmaVersion: 'latest' },
@@ -55,7 +55,7 @@ module.exports = defineConfig([
   // Playwright reads a fixture's dependencies from its first parameter, which may be an empty pattern.
   { files: ['test/e2e/**'], rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
   { files: ['test/app/**'], languageOptions: { globals: globals.jest } },
-  restrictImports(['index.js', 'App.js', 'functions/**'], []),
+  restrictImports(['index.js', 'App.js', 'mapPage/**', 'functions/**'], []),
   ...[...LAYERS, 'config', 'utils'].map(restrictLayer),
   restrictImports(['functions/domain/**'], [NO_FIREBASE, NO_REACT]),
   {

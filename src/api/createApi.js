@@ -1,5 +1,5 @@
 import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
-import { disableNetwork, enableNetwork, onSnapshotsInSync } from 'firebase/firestore';
+import { disableNetwork, doc, enableNetwork, onSnapshotsInSync, runTransaction } from 'firebase/firestore';
 import { httpsCallable } from 'firebase/functions';
 import { fetchRows, subscribeToQuery } from './firestoreQueries';
 
@@ -20,6 +20,11 @@ export const createApi = ({ auth, firestore, functions }) => ({
   /** Calls `listener` after all the queries that one server change affects have reported it. */
   subscribeToSnapshotsInSync: (listener) => onSnapshotsInSync(firestore, listener),
   fetchRows: (query) => fetchRows(firestore, query),
+  /** A transaction, because it rejects when offline; a plain write would be queued and replayed. */
+  writePing: (ping) =>
+    runTransaction(firestore, async (transaction) => transaction.set(doc(firestore, 'locationPings', ping.id), ping), {
+      maxAttempts: 1,
+    }),
   /** Reopens Firestore's stream now, instead of after its backoff of up to a minute. */
   reconnect: async () => {
     await disableNetwork(firestore);

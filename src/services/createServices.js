@@ -1,6 +1,7 @@
 import { deviceStorage } from '../store/deviceStorage';
 import { createAccountService } from './accountService';
 import { createErrorReporter, reportUncaughtErrors } from './errorService';
+import { defineLocationTask } from './location/locationTask';
 import { localFiles } from './media/localFiles';
 import { startSession } from './sessionService';
 
@@ -17,5 +18,6 @@ export const createServices = ({ api, mediaStore, pushService }) => {
 
   const services = { api, mediaStore, pushService, reportError, localFiles, storage: deviceStorage };
   const account = createAccountService({ api, reportError, startSession: (member) => startSession(member, services) });
+  defineLocationTask(account.restored);
   return { ...services, account };
 };

@@ -3,6 +3,7 @@ import { getUserKey } from '../config/storageKeys';
 import { createPersistedStore } from '../store/createPersistedStore';
 import { startAlerts } from './alertService';
 import { watchConnectivity } from './connectivityService';
+import { startLocationSharing } from './location/locationService';
 import { startUploads } from './media/uploadService';
 import { startSync } from './sync/syncService';
 
@@ -12,6 +13,7 @@ export const startSession = async (member, services) => {
   const [sync] = await Promise.all([startSync(member, services), draftStore.persist.rehydrate()]);
   const uploads = await startUploads(member, sync, services);
   const alerts = startAlerts(member, sync, services);
+  const location = startLocationSharing(member, sync, services);
   const connectivity = watchConnectivity(sync);
 
   return {
@@ -19,7 +21,8 @@ export const startSession = async (member, services) => {
     sync,
     uploads,
     alerts,
+    location,
     draftStore,
-    end: () => Promise.all([connectivity, alerts, uploads, sync].map((service) => service.stop())),
+    end: () => Promise.all([connectivity, location, alerts, uploads, sync].map((service) => service.stop())),
   };
 };

@@ -39,6 +39,10 @@ export const createMemoryApi = (company, user) => {
       assertOnline();
       return database.selectRows(query);
     },
+    writePing: async (ping) => {
+      assertOnline();
+      await database.runTransaction(async (transaction) => transaction.setRow('locationPings', ping));
+    },
     reconnect: async () => {},
 
     /** For tests: delivers the changes that others have made. */

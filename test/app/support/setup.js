@@ -29,3 +29,15 @@ jest.mock('expo-camera', () => ({
 }));
 jest.mock('react-native-signature-canvas', () => 'SignatureCanvas');
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+// The app ships as its own build, but jest-expo presents itself as Expo Go.
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+jest.mock('expo-location/build/ExpoLocation', () => require('./nativeLocation').ExpoLocation);
+jest.mock('expo-task-manager/build/ExpoTaskManager', () => require('./nativeLocation').ExpoTaskManager);
+
+// Jest has no asset registry. mapAssets.test.js covers the reader, and the browser tests cover the generated files.
+jest.mock('../../../assets/map', () => ({ MAP_PAGE: 'page.html', TILE_PACKS: { world: 'world.pmtiles' } }), {
+  virtual: true,
+});
+jest.mock('../../../src/services/map/openAsset', () => ({
+  openAsset: async () => ({ readText: async () => '<!doctype html>' }),
+}));

@@ -1,0 +1,32 @@
+const LIGHT_TERRAIN = {
+  water: '#bfdff5',
+  land: '#eef2f6',
+  park: '#d3ead9',
+  campus: '#f8e1e1',
+  building: '#dbe2ea',
+  minorRoad: '#ffffff',
+  majorRoad: '#c3cedb',
+  highway: '#f2c879',
+};
+
+const DARK_TERRAIN = {
+  water: '#0a1a2f',
+  land: '#232d3d',
+  park: '#1f3a36',
+  campus: '#402f3b',
+  building: '#2c3748',
+  minorRoad: '#364357',
+  majorRoad: '#516179',
+  highway: '#8f7745',
+};
+
+/** Returns every colour that the map page draws with. */
+export const getMapColors = ({ isDark, colors }) => ({
+  ...(isDark ? DARK_TERRAIN : LIGHT_TERRAIN),
+  boundary: colors.textQuiet,
+  label: colors.textSecondary,
+  text: colors.text,
+  surface: colors.surface,
+  hospital: colors.danger,
+  technician: colors.primary,
+});
