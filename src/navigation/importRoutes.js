@@ -1,1 +1,3 @@
-export const IMPORT_SCREENS = [];
+import { ImportScreen } from '../screens/manager/ImportScreen';
+
+export const IMPORT_SCREENS = [{ name: 'Import', path: 'import/:kind', component: ImportScreen }];

@@ -1,0 +1,95 @@
+import { z } from 'zod';
+import { normalizeText } from '../common/text.js';
+import { saveMachine } from '../equipment/saveMachine.js';
+import { saveModel } from '../equipment/saveModel.js';
+import { hospitalFieldsSchema } from '../hospitals/saveHospital.js';
+import { getCellText, isPlaceholder } from './cells.js';
+import { getImportFieldLabel, IMPORT_FIELDS } from './importFields.js';
+
+/**
+ * One parsed row. `values` has no key for an empty cell, so an import never erases a stored field.
+ * @typedef {{ line: number, values: object, errors: string[], warnings: string[] }} ImportRecord
+ */
+
+const FOOTER_PATTERN = /^((grand |sub)?totals?( ?:.*|[\s\d,.]*)|# .*)$/i;
+
+const VALUE_SCHEMAS = {
+  hospitals: hospitalFieldsSchema.partial(),
+  machines: z
+    .object({ ...saveModel.schema.shape, ...saveMachine.schema.shape })
+    .omit({ id: true })
+    .extend({ hospital: hospitalFieldsSchema.shape.name, hospitalAddress: hospitalFieldsSchema.shape.address })
+    .partial(),
+};
+
+const joinAddress = ({ address = '', city, state, postcode }) => {
+  const addressSuffix = ` ${normalizeText(address.split(',').slice(1).join(' '))} `;
+  const joinNewParts = (...parts) =>
+    parts.filter((part) => part && !addressSuffix.includes(` ${normalizeText(part)} `)).join(' ');
+  return [address, joinNewParts(city), joinNewParts(state, postcode)].filter(Boolean).join(', ');
+};
+
+const combineHospitalColumns = (record) => {
+  const { city, state, postcode, position, lat = position?.lat, lng = position?.lng, ...otherValues } = record.values;
+  const address = joinAddress(record.values);
+  const values = address ? { ...otherValues, address } : otherValues;
+
+  if (record.errors.length > 0 || (lat === undefined && lng === undefined)) return { ...record, values };
+  if (lat === undefined || lng === undefined) {
+    return { ...record, values, errors: ['Give both latitude and longitude, or neither.'] };
+  }
+  if (lat === 0 && lng === 0) {
+    return { ...record, values, warnings: [...record.warnings, 'The position 0, 0 is at sea, so it is left out.'] };
+  }
+  return { ...record, values: { ...values, lat, lng } };
+};
+
+const parseField = (field, cell, settings) => {
+  const text = getCellText(cell);
+  if (field.isRequired) return text ? field.parseCell(text, settings) : { error: 'This cell is empty.' };
+  return text && !isPlaceholder(text) ? field.parseCell(text, settings) : {};
+};
+
+const parseRow = ({ line, cells }, fields, settings) => {
+  const record = { line, values: { ...settings.fixedValues }, errors: [], warnings: [] };
+  for (const field of fields) {
+    const { value, error, warning } = parseField(field, cells[settings.mapping[field.name]], settings);
+    if (value !== undefined) record.values[field.name] = value;
+    if (error) record.errors.push(`${field.label}: ${error}`);
+    if (warning) record.warnings.push(`${field.label}: ${warning}`);
+  }
+  return record;
+};
+
+const findStructureError = ({ cells }, header) => {
+  if (header.cells.every((cell, index) => cell.trim() === cells[index]?.trim())) return 'This row repeats the header.';
+  if (FOOTER_PATTERN.test(getCellText(cells.find((cell) => cell.trim())))) return 'This row is a total or a comment.';
+  if (cells.slice(header.cells.length).some((cell) => cell.trim())) {
+    return 'This row has more cells than the header. Put quotes around any value that contains the separator.';
+  }
+  return null;
+};
+
+const validateValues = (kind, values) =>
+  (VALUE_SCHEMAS[kind].safeParse(values).error?.issues ?? []).map(
+    ({ path, message }) => `${getImportFieldLabel(kind, path[0])}: ${message}`,
+  );
+
+/**
+ * Parses and validates every row of `table`.
+ * @param {object} settings
+ * @param {import('./columns.js').ColumnMapping} settings.mapping
+ * @param {'dayFirst'|'monthFirst'|null} [settings.dateOrder] Without it, an ambiguous date is an error.
+ * @param {object} [settings.fixedValues] Values for every row, such as the hospital of a one-hospital inventory.
+ * @returns {ImportRecord[]}
+ */
+export const parseRecords = (kind, table, settings) => {
+  const mappedFields = IMPORT_FIELDS[kind].filter(({ name }) => settings.mapping[name] !== undefined);
+  return table.rows.map((row) => {
+    const parsedRow = parseRow(row, mappedFields, settings);
+    const record = kind === 'hospitals' ? combineHospitalColumns(parsedRow) : parsedRow;
+    const structureError = findStructureError(row, table.header);
+    const errors = structureError ? [structureError] : [...record.errors, ...validateValues(kind, record.values)];
+    return { ...record, errors };
+  });
+};

@@ -1,0 +1,70 @@
+// Prints what importing a file into an empty company would add, and its problems. It needs no server.
+import { readFile } from 'node:fs/promises';
+import { resolve } from 'node:path';
+import { getMissingFields, inferTableDateOrder, matchColumns, parseRecords, planImport } from '@mendward/domain';
+import { readTables } from '../src/services/imports/tableReader.mjs';
+import { deriveId } from '../src/utils/deriveId.mjs';
+
+const USAGE = 'Usage: npm run -s import:check -- hospitals|machines FILE [--day-first|--month-first]';
+const DATE_ORDERS_BY_FLAG = { '--day-first': 'dayFirst', '--month-first': 'monthFirst' };
+const EMPTY_COMPANY = { orgId: 'check', storedRows: { hospitals: [], machineModels: [], machines: [] }, deriveId };
+const DEFAULT_VALUES = {
+  hospitals: { name: '', address: '', lat: null, lng: null, contactName: '', contactPhone: '' },
+  machines: { hospital: '', manufacturer: '', modelName: '', serial: '', installedAt: null, warrantyEnd: null },
+};
+
+const exitWithError = (message) => {
+  console.error(message);
+  process.exit(2);
+};
+
+const createFileFailure = ({ line = 1, message }) => ({ rows: [], problems: [{ line, message }] });
+
+const getAddedRows = (kind, { entries, referenceWrites }) => {
+  const referencesById = new Map(referenceWrites.map(({ id, fields }) => [id, fields]));
+  return entries
+    .filter(({ action }) => action === 'add')
+    .map(({ values: { id, hospitalId, modelId, ...values } }) => {
+      const row = { ...DEFAULT_VALUES[kind], ...values };
+      if (kind === 'hospitals') return row;
+      // A hospital or model is stored once, with the spelling of the first row that names it.
+      const { manufacturer, modelName } = referencesById.get(modelId);
+      return { ...row, hospital: referencesById.get(hospitalId).name, manufacturer, modelName };
+    });
+};
+
+const checkFile = async (kind, bytes, requestedDateOrder) => {
+  const { tables, refusal } = await readTables(kind, bytes);
+  if (refusal) return createFileFailure(refusal);
+
+  const [table] = tables;
+  const mapping = matchColumns(kind, table);
+  const missingLabels = getMissingFields(kind, { mapping }).map(({ label }) => `“${label}”`);
+  if (missingLabels.length > 0) {
+    const message = `No column found for ${missingLabels.join(', ')}. Rename the header, or match it in the app.`;
+    return createFileFailure({ line: table.header.line, message });
+  }
+
+  const dateOrder = requestedDateOrder ?? inferTableDateOrder(kind, table, mapping).dateOrder;
+  const plan = planImport(kind, parseRecords(kind, table, { mapping, dateOrder }), EMPTY_COMPANY);
+  const problems = plan.entries.flatMap(({ line, errors, warnings }) =>
+    [...errors, ...warnings].map((message) => ({ line, message })),
+  );
+  if (tables.length > 1) {
+    problems.unshift({ line: table.header.line, message: `Only the sheet “${table.name}” was checked.` });
+  }
+  return { rows: getAddedRows(kind, plan), problems };
+};
+
+const [kind, filePath, dateFlag] = process.argv.slice(2);
+if (!Object.hasOwn(DEFAULT_VALUES, kind) || !filePath || (dateFlag && !DATE_ORDERS_BY_FLAG[dateFlag])) {
+  exitWithError(USAGE);
+}
+
+// npm runs scripts in the project root, and passes the caller's directory as INIT_CWD.
+const bytes = await readFile(resolve(process.env.INIT_CWD ?? '', filePath)).catch((error) =>
+  exitWithError(`Cannot read file: path=${filePath} code=${error.code}`),
+);
+const report = await checkFile(kind, bytes, DATE_ORDERS_BY_FLAG[dateFlag]);
+console.log(JSON.stringify(report, null, 2));
+process.exitCode = report.rows.length > 0 ? 0 : 1;

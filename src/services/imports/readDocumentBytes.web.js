@@ -1,0 +1,1 @@
+export const readDocumentBytes = async (asset) => new Uint8Array(await asset.file.arrayBuffer());
