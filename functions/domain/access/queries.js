@@ -17,7 +17,7 @@ const OPERATORS = {
   '>': (actual, bound) => actual !== null && actual > bound,
   '>=': (actual, bound) => actual !== null && actual >= bound,
   in: (actual, candidates) => candidates.includes(actual),
-  'array-contains': (actual, element) => Array.isArray(actual) && actual.includes(element),
+  'array-contains-any': (actual, candidates) => actual.some((element) => candidates.includes(element)),
 };
 
 /** True when `row` satisfies every filter. Applies a query to rows that are not committed yet. */

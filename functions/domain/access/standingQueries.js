@@ -5,6 +5,12 @@ import { ANY_REGION } from './regions.js';
 export const NOTIFICATION_LIMIT = 50;
 const RECENT_TICKET_LIMIT = 20;
 const RECEIPT_LIMIT = 20;
+const RECENT_VISIT_LIMIT = 20;
+const NEXT_VISIT_LIMIT = 10;
+const PLANNED_VISIT_FILTERS = [
+  ['isArchived', '==', false],
+  ['status', '==', 'planned'],
+];
 
 const createQuery = (member, collection, filters = [], options = {}) => ({
   collection,
@@ -53,14 +59,22 @@ const getStaffQueries = (member) => [
   createDirectoryQuery(member, 'machines'),
   createDirectoryQuery(member, 'contracts'),
   createCatalogQuery(member, 'guides'),
+  createQuery(member, 'visits', [...PLANNED_VISIT_FILTERS, ['isAttended', '==', false]], {
+    orderBy: ['plannedStart', 'asc'],
+    limit: NEXT_VISIT_LIMIT,
+  }),
   ...createTicketQueries(member, [...UNFINISHED_STATUSES, 'resolved']),
 ];
 
 const getTechnicianQueries = (member) => {
   const regionFilters = member.regions.includes(ANY_REGION) ? [] : [['region', 'in', [...member.regions, ANY_REGION]]];
+  const ownFilters = [['technicianId', '==', member.id]];
   return [
     createQuery(member, 'tickets', [['status', '==', 'open'], ...regionFilters]),
-    ...createTicketQueries(member, UNFINISHED_STATUSES, [['technicianId', '==', member.id]]),
+    ...createTicketQueries(member, UNFINISHED_STATUSES, ownFilters),
+    createQuery(member, 'visits', [...ownFilters, ...PLANNED_VISIT_FILTERS]),
+    createQuery(member, 'visits', ownFilters, { orderBy: ['updatedAt', 'desc'], limit: RECENT_VISIT_LIMIT }),
+    { collection: 'memberships', id: member.id },
   ];
 };
 
@@ -72,6 +86,8 @@ const getManagerQueries = (member) => [
   createCatalogQuery(member, 'guides'),
   createQuery(member, 'memberships'),
   createQuery(member, 'invites', [['status', '==', 'pending']]),
+  createQuery(member, 'visits', [['needsAttention', '==', true]]),
+  createQuery(member, 'tickets', [['needsReview', '==', true]]),
   ...createTicketQueries(member, UNFINISHED_STATUSES),
 ];
 

@@ -47,3 +47,7 @@ export const putRow = (collection, row) => ({ collection, row, isInsert: false }
 /** Applies `fields` to `existingRow`, or inserts them over `defaults` when `existingRow` is null. */
 export const upsertRow = (collection, existingRow, fields, defaults = {}) =>
   existingRow ? putRow(collection, { ...existingRow, ...fields }) : insertRow(collection, { ...defaults, ...fields });
+
+/** Deletes a row by archiving it: it leaves every list, and its history stays. */
+export const archiveRow = (collection, row, now) =>
+  putRow(collection, { ...row, isArchived: true, archivedAt: row.archivedAt ?? now });

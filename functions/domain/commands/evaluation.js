@@ -41,7 +41,8 @@ export function* evaluateCommand(command, actor, now) {
   const definition = getCommandDefinition(command.type);
   if (!definition) return refuse('unknown_command', 'The server does not know this kind of change yet.');
   if (command.orgId !== actor.orgId) return refuse('wrong_organization', 'This was made for another company.');
-  if (!definition.roles.includes(actor.role)) return refuse('forbidden', 'Your role does not allow this.');
+  if (!actor.active || !definition.roles.includes(actor.role))
+    return refuse('forbidden', 'Your role does not allow this.');
 
   const parsed = parseInput(definition.schema, command.payload);
   if (parsed.refusal) return parsed;

@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import { MANAGER_ROLES } from '../access/roles.js';
 import { readRequired, refuse } from '../commands/definition.js';
-import { idSchema } from '../common/fields.js';
+import { idSchema, timestampSchema } from '../common/fields.js';
 import { ALREADY_TAKEN } from '../jobs/acceptJob.js';
 import { copyTechnician } from '../tickets/copies.js';
 import { TICKET_READ } from '../tickets/ticketAccess.js';
 import { transitionTicket } from '../tickets/transitions.js';
 
+export const TECHNICIAN_READ = readRequired('memberships', ({ payload }) => payload.technicianId);
 export const NOT_A_TECHNICIAN = refuse('not_a_technician', 'That person is no longer an active technician.');
 
 /** True when jobs can be given to `member`. */
@@ -16,10 +17,15 @@ export const assignTicket = {
   type: 'ticket.assign',
   label: 'Assign technician',
   roles: MANAGER_ROLES,
-  schema: z.object({ ticketId: idSchema, technicianId: idSchema, version: z.int() }),
+  schema: z.object({
+    ticketId: idSchema,
+    technicianId: idSchema,
+    version: z.int(),
+    plannedStart: timestampSchema.nullable().default(null),
+  }),
   reads: {
     ticket: TICKET_READ,
-    technician: readRequired('memberships', ({ payload }) => payload.technicianId),
+    technician: TECHNICIAN_READ,
   },
   decide: (context) => {
     const { ticket, technician, payload } = context;

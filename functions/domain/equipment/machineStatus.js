@@ -16,13 +16,25 @@ const getStatusFromTickets = (ticketStatuses) => {
   return ticketStatuses.some((status) => ATTENDED_STATUSES.includes(status)) ? 'under_service' : 'faulty';
 };
 
+export const hasUnfinishedTickets = (machine) => Object.keys(machine.unfinishedTickets).length > 0;
+
+/** Returns `machine` retired since `retiredAt`, or with null in the status that its tickets imply. */
+export const setRetirement = (machine, retiredAt) => ({
+  ...machine,
+  retiredAt,
+  status: retiredAt === null ? getStatusFromTickets(Object.values(machine.unfinishedTickets)) : 'retired',
+});
+
 /** Returns `machine` after one of its tickets changed status. A retired machine stays retired. */
 export const applyTicketToMachine = (machine, ticket) => {
   const unfinishedTickets = { ...machine.unfinishedTickets, [ticket.id]: ticket.status };
   if (!isUnfinished(ticket)) delete unfinishedTickets[ticket.id];
 
-  const status = machine.status === 'retired' ? 'retired' : getStatusFromTickets(Object.values(unfinishedTickets));
-  return { ...machine, unfinishedTickets, status };
+  const isBeyondRepair = ticket.status === 'resolved' && ticket.outcome === 'beyond_repair';
+  return setRetirement(
+    { ...machine, unfinishedTickets },
+    machine.retiredAt ?? (isBeyondRepair ? ticket.resolvedAt : null),
+  );
 };
 
 /** Returns `machine` with `report` among its last five services, newest first. */

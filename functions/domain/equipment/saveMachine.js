@@ -8,11 +8,30 @@ import { getModelName } from './saveModel.js';
 export const getNewMachineDefaults = (machineId, now) => ({
   labelCode: machineId,
   status: 'operational',
+  retiredAt: null,
   unfinishedTickets: {},
   recentServices: [],
   isProvisional: false,
   isArchived: false,
   createdAt: now,
+});
+
+const UNKNOWN_DETAILS = {
+  modelId: null,
+  kind: '',
+  serial: '',
+  assetTag: '',
+  udi: '',
+  installedAt: null,
+  warrantyEnd: null,
+};
+
+/** Returns a machine known only by `fields`: its `id`, `hospitalId`, and the `name` and `location` that staff gave. */
+export const buildProvisionalMachine = (fields, now) => ({
+  ...getNewMachineDefaults(fields.id, now),
+  ...UNKNOWN_DETAILS,
+  ...fields,
+  isProvisional: true,
 });
 
 export const saveMachine = {

@@ -19,7 +19,8 @@ export const acceptJob = {
     const isOwnJob = ticket.technicianId === actor.id;
     if (!isOwnJob && !coversRegion(actor, ticket.region)) return NOT_FOUND;
     if (ticket.status === 'cancelled') return refuse('ticket_cancelled', 'This ticket was cancelled.');
-    if (isOwnJob) return ticket.status === 'assigned' ? transitionTicket(ticket, ['accepted'], context) : [];
+    if (isOwnJob)
+      return ticket.status === 'assigned' ? transitionTicket({ ...ticket, decline: null }, ['accepted'], context) : [];
     if (ticket.technicianId !== null || ticket.version !== payload.version) return ALREADY_TAKEN;
     return transitionTicket({ ...ticket, ...copyTechnician(actor) }, ['accepted'], context);
   },

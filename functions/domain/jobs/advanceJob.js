@@ -15,6 +15,6 @@ export const advanceJob = {
   decide: (context) => {
     const { ticket, actor, payload } = context;
     if (ticket.technicianId !== actor.id) return NOT_YOUR_JOB;
-    return transitionTicket({ ...ticket, etaMinutes: null }, [payload.toStatus], context);
+    return transitionTicket({ ...ticket, etaMinutes: null, decline: null }, [payload.toStatus], context);
   },
 };

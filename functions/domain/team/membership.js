@@ -21,6 +21,7 @@ export const buildMembership = (user, { orgId, displayName, phone = '', ...acces
   phone,
   ...getAccessFields(access),
   active: true,
+  awayUntil: null,
   createdAt: now,
   updatedAt: now,
 });

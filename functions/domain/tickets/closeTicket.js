@@ -6,11 +6,9 @@ import { transitionTicket } from './transitions.js';
 
 export const AUTO_CLOSE_HOURS = 72;
 
-/** Returns the changes that close a resolved ticket whose confirmation period has ended, or none. */
-export const closeUnconfirmedTicket = (ticket, context) => {
-  if (ticket.status !== 'resolved' || ticket.autoCloseAt > context.now) return [];
-  return transitionTicket(ticket, ['closed'], context, { summary: `Closed after ${AUTO_CLOSE_HOURS} hours` });
-};
+/** Returns the changes that close a resolved ticket whose confirmation period has ended. */
+export const closeUnconfirmedTicket = (ticket, context) =>
+  transitionTicket(ticket, ['closed'], context, { summary: `Closed after ${AUTO_CLOSE_HOURS} hours` });
 
 export const confirmTicket = {
   type: 'ticket.confirm',

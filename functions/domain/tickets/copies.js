@@ -1,12 +1,8 @@
 /** Returns the hospital fields that tickets and visits carry, so that technicians read no hospital rows. */
-export const copyHospital = ({ name, address, lat, lng, contactName, contactPhone, regionName }) => ({
-  name,
-  address,
-  lat,
-  lng,
-  contactName,
-  contactPhone,
-  regionName,
+export const copyHospital = ({ id, region, name, address, lat, lng, contactName, contactPhone, regionName }) => ({
+  hospitalId: id,
+  region,
+  hospital: { name, address, lat, lng, contactName, contactPhone, regionName },
 });
 
 /** Returns the machine fields that a ticket carries. */

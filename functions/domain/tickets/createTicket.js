@@ -2,54 +2,48 @@ import { z } from 'zod';
 import { MANAGER_ROLES } from '../access/roles.js';
 import { createAttachmentListSchema, insertAttachments } from '../attachments/attachment.js';
 import { insertRow, NOT_FOUND, readRequired, refuse } from '../commands/definition.js';
-import { createSelectionSchema, MAX_NOTE_LENGTH } from '../common/fields.js';
+import {
+  createOptionalTextSchema,
+  createRequiredTextSchema,
+  createSelectionSchema,
+  MAX_NOTE_LENGTH,
+} from '../common/fields.js';
+import { buildProvisionalMachine } from '../equipment/saveMachine.js';
 import { diagnosisAnswersSchema } from '../guides/answers.js';
-import { copyHospital, copyMachine } from './copies.js';
-import { addTicketEvent } from './events.js';
-import { getSlaDueAt, PRIORITIES } from './priority.js';
-import { getTicketReference } from './reference.js';
+import { copyHospital } from './copies.js';
+import { openTicket } from './openTicket.js';
+import { PRIORITIES } from './priority.js';
 
-export const MIN_DESCRIPTION_LENGTH = 20;
+const MIN_DESCRIPTION_LENGTH = 20;
 
-export const descriptionSchema = z
-  .string()
-  .trim()
-  .min(MIN_DESCRIPTION_LENGTH, `Describe the problem in at least ${MIN_DESCRIPTION_LENGTH} characters.`)
-  .max(MAX_NOTE_LENGTH, `Use at most ${MAX_NOTE_LENGTH} characters.`);
+/** What a reporter says about a fault. */
+export const faultSchema = z.object({
+  description: z
+    .string()
+    .trim()
+    .min(MIN_DESCRIPTION_LENGTH, `Describe the problem in at least ${MIN_DESCRIPTION_LENGTH} characters.`)
+    .max(MAX_NOTE_LENGTH, `Use at most ${MAX_NOTE_LENGTH} characters.`),
+  priority: z.enum(PRIORITIES, 'Choose a priority.'),
+  isMachineUsable: z.boolean().default(true),
+  isHarmReported: z.boolean().default(false),
+  diagnosisAnswers: diagnosisAnswersSchema.default([]),
+  attachments: createAttachmentListSchema().default([]),
+});
 
-/**
- * Returns the changes that open a ticket on `context.machine`: the ticket and its first event.
- * @param {object} fields Needs `id`, `priority`, `description`, `region` and the `hospital` copy.
- */
-export const openTicket = (fields, context) => {
-  const { actor, machine, at, now } = context;
-  const ticket = {
-    reference: getTicketReference(fields.id),
-    hospitalId: machine.hospitalId,
-    machineId: machine.id,
-    machine: copyMachine(machine),
-    createdBy: actor.id,
-    createdByName: actor.displayName,
-    technicianId: null,
-    technician: null,
-    isMachineUsable: true,
-    isHarmReported: false,
-    diagnosisAnswers: [],
-    status: 'open',
-    statusTimes: { open: now },
-    statusChangedAt: now,
-    etaMinutes: null,
-    reportedAt: at,
-    createdAt: now,
-    slaDueAt: getSlaDueAt(fields.priority, now),
-    resolvedAt: null,
-    autoCloseAt: null,
-    version: 1,
-    ...fields,
-  };
+/** Returns a refusal if `machine` can take no ticket, or null. */
+export const checkMachineInService = (machine) => {
+  if (machine.isArchived) return NOT_FOUND;
+  return machine.status === 'retired'
+    ? refuse('machine_retired', 'This machine is retired and takes no tickets.')
+    : null;
+};
+
+const reportFault = (machine, context) => {
+  const { payload, hospital } = context;
+  const { attachments, ...fault } = faultSchema.parse(payload);
   return [
-    insertRow('tickets', ticket),
-    addTicketEvent(ticket, context, { type: 'status', toStatus: 'open', summary: 'Reported' }),
+    ...openTicket(machine, { ...fault, id: payload.ticketId, ...copyHospital(hospital) }, context),
+    ...insertAttachments(attachments, { ticketId: payload.ticketId, hospitalId: hospital.id }, context),
   ];
 };
 
@@ -60,12 +54,7 @@ export const createTicket = {
   schema: z.object({
     ticketId: z.uuid(),
     machineId: createSelectionSchema('Choose the machine.'),
-    priority: z.enum(PRIORITIES, 'Choose a priority.'),
-    description: descriptionSchema,
-    isMachineUsable: z.boolean().default(true),
-    isHarmReported: z.boolean().default(false),
-    diagnosisAnswers: diagnosisAnswersSchema.default([]),
-    attachments: createAttachmentListSchema().default([]),
+    ...faultSchema.shape,
   }),
   reads: {
     machine: readRequired('machines', ({ payload }) => payload.machineId),
@@ -73,16 +62,33 @@ export const createTicket = {
   },
   getUserText: (payload) => payload.description,
   decide: (context) => {
-    const { payload, actor, machine, hospital } = context;
-    if (actor.role === 'staff' && machine.hospitalId !== actor.hospitalId) return NOT_FOUND;
-    if (machine.isArchived || hospital.isArchived) return NOT_FOUND;
-    if (machine.status === 'retired') return refuse('machine_retired', 'This machine is retired and takes no tickets.');
+    const { actor, machine, hospital } = context;
+    if (hospital.isArchived || (actor.role === 'staff' && hospital.id !== actor.hospitalId)) return NOT_FOUND;
+    return checkMachineInService(machine) ?? reportFault(machine, context);
+  },
+};
 
-    const { ticketId, attachments, ...details } = payload;
-    const fields = { ...details, id: ticketId, region: hospital.region, hospital: copyHospital(hospital) };
-    return [
-      ...openTicket(fields, context),
-      ...insertAttachments(attachments, { ticketId, hospitalId: hospital.id }, context),
-    ];
+/** Files a ticket against a new provisional machine, which a manager completes later. */
+export const createUnlistedTicket = {
+  type: 'ticket.createUnlisted',
+  label: 'New ticket',
+  roles: ['staff'],
+  schema: z.object({
+    ticketId: z.uuid(),
+    machineId: z.uuid(),
+    machineName: createRequiredTextSchema('Say what the machine is.'),
+    location: createOptionalTextSchema(),
+    ...faultSchema.shape,
+  }),
+  reads: { hospital: readRequired('hospitals', ({ actor }) => actor.hospitalId) },
+  getUserText: (payload) => payload.description,
+  decide: (context) => {
+    const { payload, hospital, now } = context;
+    if (hospital.isArchived) return NOT_FOUND;
+    const machine = buildProvisionalMachine(
+      { id: payload.machineId, hospitalId: hospital.id, name: payload.machineName, location: payload.location },
+      now,
+    );
+    return [insertRow('machines', machine), ...reportFault(machine, context)];
   },
 };

@@ -14,3 +14,13 @@ export const isOverdue = (ticket, now) => isUnfinished(ticket) && now > ticket.s
 /** Sort comparator: critical tickets first, then the earliest due time. */
 export const compareByUrgency = (first, second) =>
   Number(second.priority === 'critical') - Number(first.priority === 'critical') || first.slaDueAt - second.slaDueAt;
+
+export const isHigherPriority = (priority, otherPriority) => SLA_HOURS[priority] < SLA_HOURS[otherPriority];
+
+/** Returns `ticket` with another priority, and its due time recomputed from `createdAt`. */
+export const setPriority = (ticket, priority) => ({
+  ...ticket,
+  priority,
+  slaDueAt: getSlaDueAt(priority, ticket.createdAt),
+  wasPriorityLowered: ticket.wasPriorityLowered || isHigherPriority(ticket.priority, priority),
+});

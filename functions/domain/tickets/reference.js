@@ -7,3 +7,13 @@ export const getTicketReference = (ticketId) => {
   const characters = [...digits].map((digit) => ALPHABET[parseInt(digit, 32)]).join('');
   return `${characters.slice(0, 3)}-${characters.slice(3)}`;
 };
+
+/** Reads a reference as people type one that they heard: any case or spacing, O for 0, and I or L for 1. */
+export const parseTicketReference = (text) => {
+  const characters = text
+    .toUpperCase()
+    .replace(/[\s#-]/g, '')
+    .replace(/O/g, '0')
+    .replace(/[IL]/g, '1');
+  return new RegExp(`^[${ALPHABET}]{6}$`).test(characters) ? `${characters.slice(0, 3)}-${characters.slice(3)}` : null;
+};

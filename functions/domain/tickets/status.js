@@ -30,3 +30,6 @@ export const canTransition = (fromStatus, toStatus) => NEXT_STATUSES[fromStatus]
 
 /** True until the ticket is resolved or cancelled. */
 export const isUnfinished = (ticket) => UNFINISHED_STATUSES.includes(ticket.status);
+
+/** True until a technician has accepted the ticket. */
+export const isAwaitingAcceptance = (ticket) => canTransition(ticket.status, 'accepted');

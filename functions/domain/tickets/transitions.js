@@ -6,7 +6,7 @@ import { canTransition, TICKET_STATUS_LABELS } from './status.js';
 export const getTransitionTime = (ticket, { at }) => Math.max(at, ticket.statusChangedAt);
 
 /**
- * Moves `ticket` through `statuses` in order.
+ * Moves `ticket` through `statuses` in order. The events of all but the last are marked `isSkipped`.
  * @param {object} [eventFields] Overrides for each timeline event.
  * @returns The ticket's change followed by one event per status, or a refusal if the table forbids a transition.
  */
@@ -23,7 +23,10 @@ export const transitionTicket = (ticket, statuses, context, eventFields = {}) =>
         `This ticket is “${TICKET_STATUS_LABELS[fromStatus]}”, so it cannot change to “${TICKET_STATUS_LABELS[toStatus]}”.`,
       );
     }
-    events.push(addTicketEvent(ticket, context, { type: 'status', fromStatus, toStatus, at, ...eventFields }));
+    const isSkipped = toStatus !== statuses.at(-1);
+    events.push(
+      addTicketEvent(ticket, context, { type: 'status', fromStatus, toStatus, at, isSkipped, ...eventFields }),
+    );
     current = {
       ...current,
       status: toStatus,

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
-import { ROLE_LABELS } from '@mendward/domain';
+import { isActiveTechnician, ROLE_LABELS, updateVisit } from '@mendward/domain';
+import { updateRowsAfterCommit } from '../services/bulkUpdateService.js';
 import { getClaims, updateClaims } from '../services/membershipService.js';
 
 const sendInvitation = ({ before, after: invite }, { store }) => {
@@ -18,7 +19,21 @@ const mirrorClaims = ({ before, after: member }, { store }) => {
   if (!isDeepStrictEqual(getClaims(before), getClaims(member))) updateClaims(store, member);
 };
 
+const releaseMaintenanceVisits = ({ before, after: member }, { store }) => {
+  if (!isActiveTechnician(before) || isActiveTechnician(member)) return;
+  const where = [
+    ['orgId', '==', member.orgId],
+    ['technicianId', '==', member.id],
+    ['ticketId', '==', null],
+    ['status', '==', 'planned'],
+  ];
+  updateRowsAfterCommit(store, { collection: 'visits', where }, (visit) =>
+    updateVisit(visit, { technicianId: null, technician: null, rescheduleRequest: null }),
+  );
+};
+
 export const teamEffects = [
+  { collection: 'memberships', run: releaseMaintenanceVisits },
   { collection: 'invites', run: sendInvitation },
   { collection: 'memberships', run: mirrorClaims },
 ];

@@ -1,42 +1,111 @@
+import { getCurrentHold, HOLD_REASON_LABELS } from '@mendward/domain';
 import {
-  createTicketMessage,
+  createNotificationEffect,
   findAssignedTechnicians,
   findHospitalStaff,
   findManagers,
+  findPreviousTechnicians,
+  findRegionTechnicians,
   notifyMembers,
 } from '../services/notificationService.js';
 
-const STAFF_TITLES = {
-  assigned: (technicianName) => `${technicianName} was assigned`,
-  accepted: (technicianName) => `${technicianName} accepted the job`,
-  en_route: (technicianName) => `${technicianName} is on the way`,
-  resolved: () => 'Resolved: please confirm',
+const describeTicket = (ticket) => ({
+  body: `${ticket.machine.name} at ${ticket.hospital.name} · ${ticket.reference}`,
+  hospitalId: ticket.hospitalId,
+  ticketId: ticket.id,
+});
+
+const becomes = (predicate) => (before, after) => Boolean(predicate(after)) && !(before && predicate(before));
+const entersStatus = (status) => becomes((ticket) => ticket.status === status);
+const isHandover = (before, after) => Boolean(before?.technicianId) && before.technicianId !== after.technicianId;
+const isReturnReplanned = (before, after) => {
+  const previousHold = before && getCurrentHold(before);
+  const hold = getCurrentHold(after);
+  return Boolean(previousHold && hold) && previousHold.returnAt !== hold.returnAt;
 };
 
-const notifyOfStatus = async ({ before, after: ticket }, context) => {
-  if (before?.status === ticket.status) return;
-  const { store } = context;
+const RULES = [
+  { when: entersStatus('open'), to: [findRegionTechnicians], getTitle: () => 'New job on offer' },
+  { when: entersStatus('assigned'), to: [findAssignedTechnicians], getTitle: () => 'New job assigned to you' },
+  {
+    when: entersStatus('assigned'),
+    to: [findHospitalStaff],
+    getTitle: ({ technician }) => `${technician.name} was assigned`,
+  },
+  {
+    when: entersStatus('accepted'),
+    to: [findHospitalStaff],
+    getTitle: ({ technician }) => `${technician.name} accepted the job`,
+  },
+  {
+    when: entersStatus('en_route'),
+    to: [findHospitalStaff],
+    getTitle: ({ technician }) => `${technician.name} is on the way`,
+  },
+  { when: entersStatus('resolved'), to: [findHospitalStaff], getTitle: () => 'Resolved: please confirm' },
+  { when: entersStatus('cancelled'), to: [findAssignedTechnicians], getTitle: () => 'Job cancelled' },
+  { when: isHandover, to: [findAssignedTechnicians], getTitle: () => 'Job handed over to you' },
+  {
+    when: isHandover,
+    to: [findPreviousTechnicians, findHospitalStaff],
+    getTitle: ({ technician }) => `Job handed over to ${technician.name}`,
+  },
+  {
+    when: becomes(getCurrentHold),
+    to: [findHospitalStaff],
+    getTitle: (ticket) => `On hold: ${HOLD_REASON_LABELS[getCurrentHold(ticket).reason].toLowerCase()}`,
+  },
+  { when: isReturnReplanned, to: [findAssignedTechnicians, findHospitalStaff], getTitle: () => 'Return visit planned' },
+  { when: becomes((ticket) => ticket.decline), to: [findManagers], getTitle: () => 'Job handed back' },
+  {
+    when: becomes((ticket) => ticket.reviewReasons.includes('late_report')),
+    to: [findManagers],
+    getTitle: () => 'Report after a handover',
+  },
+  { when: becomes((ticket) => ticket.isBreachNotified), to: [findManagers], getTitle: () => 'Ticket is overdue' },
+  {
+    when: becomes((ticket) => ticket.priority === 'critical'),
+    to: [findAssignedTechnicians],
+    getTitle: () => 'Your job is now critical',
+  },
+  {
+    when: becomes((ticket) => ticket.priority === 'critical'),
+    to: [findManagers],
+    getTitle: () => 'Critical ticket',
+    shouldEmail: true,
+  },
+  {
+    when: becomes((ticket) => ticket.reviewReasons.includes('harm')),
+    to: [findManagers],
+    getTitle: () => 'Possible patient harm',
+    shouldEmail: true,
+  },
+  {
+    when: becomes((ticket) => ticket.isEscalated),
+    to: [findManagers],
+    getTitle: () => 'Critical ticket not accepted',
+    shouldEmail: true,
+  },
+];
 
-  if (ticket.status in STAFF_TITLES) {
-    const title = STAFF_TITLES[ticket.status](ticket.technician.name);
-    notifyMembers(context, await findHospitalStaff(store, ticket), createTicketMessage(ticket, title));
-  }
-  if (ticket.status === 'assigned') {
-    notifyMembers(
-      context,
-      await findAssignedTechnicians(store, ticket),
-      createTicketMessage(ticket, 'New job assigned to you'),
-    );
-  }
+const findCommentRecipients = async (store, ticket, author) => {
+  const staff = author.role === 'staff' ? [] : await findHospitalStaff(store, ticket);
+  const technicians = await findAssignedTechnicians(store, ticket);
+  const managers = author.role === 'staff' && technicians.length === 0 ? await findManagers(store, ticket) : [];
+  return [...staff, ...technicians, ...managers];
 };
 
-const alertManagers = async ({ before, after: ticket }, context) => {
-  if (ticket.priority !== 'critical' || before?.priority === 'critical') return;
-  const managers = await findManagers(context.store, ticket.orgId);
-  notifyMembers(context, managers, createTicketMessage(ticket, 'Critical ticket'), { shouldEmail: true });
+const notifyOfComment = async ({ after: event }, context) => {
+  if (event.type !== 'comment') return;
+  const { store, actor } = context;
+  const ticket = await store.getRow('tickets', event.ticketId);
+  notifyMembers(context, await findCommentRecipients(store, ticket, actor), {
+    ...describeTicket(ticket),
+    title: `${actor.displayName} commented`,
+  });
 };
 
 export const ticketNotificationEffects = [
-  { collection: 'tickets', run: notifyOfStatus },
-  { collection: 'tickets', run: alertManagers },
+  { collection: 'tickets', run: createNotificationEffect(RULES, describeTicket) },
+  { collection: 'events', run: notifyOfComment },
 ];

@@ -55,13 +55,14 @@ export const applyCommandBatch = (services, userId, commands) =>
     const [actor] = await Promise.all([store.getRow('memberships', userId), ...commands.map(getReceipt)]);
     if (!actor?.active) return NO_ACCESS;
 
-    const sender = { actor, now };
-    if (commands.length > 1) await prefetchRows(store, commands, sender);
+    if (commands.length > 1) await prefetchRows(store, commands, { actor, now });
 
     const outcomes = [];
     for (const command of commands) {
       let receipt = await getReceipt(command);
       if (!receipt) {
+        // Reread, because an earlier command in the batch may have changed the sender's own access.
+        const sender = { actor: await store.getRow('memberships', userId), now };
         receipt = {
           id: getCommandKey(userId, command.id),
           orgId: actor.orgId,

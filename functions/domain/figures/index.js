@@ -1,0 +1,2 @@
+export * from './dailyFigures.js';
+export * from './dashboard.js';
