@@ -1,5 +1,9 @@
-import { extractText, renderPageAsImage } from 'unpdf';
+import { readFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { chromium } from '@playwright/test';
+import { LAUNCH_OPTIONS } from './chromium.mjs';
 
+const PDFJS_PATH = createRequire(import.meta.url).resolve('unpdf/pdfjs');
 const POINTS_PER_INCH = 72;
 
 // Runs in the page. A capturing listener sees the frame's load event before the app does.
@@ -31,14 +35,47 @@ export const capturePrintedPdf = async (page, startPrinting, { format = 'Letter'
   return pdf;
 };
 
+// Runs in the page.
+const loadPdfDocument = async ({ pdfjsSource, data }) => {
+  const pdfjs = await import(URL.createObjectURL(new Blob([pdfjsSource], { type: 'text/javascript' })));
+  return pdfjs.getDocument({ data }).promise;
+};
+
+// PDF.js runs in Chromium, because it needs language features that Node 20 lacks.
+const evaluateOnPdf = async (pdf, pageFunction, argument) => {
+  const browser = await chromium.launch(LAUNCH_OPTIONS);
+  try {
+    const page = await browser.newPage();
+    const pdfjsSource = await readFile(PDFJS_PATH, 'utf8');
+    const pdfDocument = await page.evaluateHandle(loadPdfDocument, { pdfjsSource, data: new Uint8Array(pdf) });
+    return await pdfDocument.evaluate(pageFunction, argument);
+  } finally {
+    await browser.close();
+  }
+};
+
 /** Resolves to the text of each page of `pdf`. */
-export const extractPageTexts = async (pdf) => (await extractText(new Uint8Array(pdf))).text;
+export const extractPageTexts = (pdf) =>
+  evaluateOnPdf(pdf, async (pdfDocument) => {
+    const pageTexts = [];
+    for (let pageNumber = 1; pageNumber <= pdfDocument.numPages; pageNumber += 1) {
+      const { items } = await (await pdfDocument.getPage(pageNumber)).getTextContent();
+      pageTexts.push(items.map(({ str, hasEOL }) => (hasEOL ? `${str}\n` : str)).join(''));
+    }
+    return pageTexts;
+  });
+
+// Runs in the page.
+const renderToDataUrl = async (pdfDocument, { pageNumber, scale }) => {
+  const pdfPage = await pdfDocument.getPage(pageNumber);
+  const viewport = pdfPage.getViewport({ scale });
+  const canvas = Object.assign(document.createElement('canvas'), { width: viewport.width, height: viewport.height });
+  await pdfPage.render({ canvas, viewport }).promise;
+  return canvas.toDataURL();
+};
 
 /** Resolves to one page of `pdf` as a PNG buffer. */
-export const renderPdfPage = async (pdf, { pageNumber = 1, dotsPerInch = 150 } = {}) =>
-  Buffer.from(
-    await renderPageAsImage(new Uint8Array(pdf), pageNumber, {
-      canvasImport: () => import('@napi-rs/canvas'),
-      scale: dotsPerInch / POINTS_PER_INCH,
-    }),
-  );
+export const renderPdfPage = async (pdf, { pageNumber = 1, dotsPerInch = 150 } = {}) => {
+  const dataUrl = await evaluateOnPdf(pdf, renderToDataUrl, { pageNumber, scale: dotsPerInch / POINTS_PER_INCH });
+  return Buffer.from(dataUrl.split(',')[1], 'base64');
+};
