@@ -1,38 +1,50 @@
+import { DAY_MS, markNotificationsRead, setUploadState } from '@mendward/domain';
+import sharp from 'sharp';
+import { SCHEDULED_JOBS } from '../../functions/src/cron/index.js';
 import { copyRows } from '../functions/emulatorServices.mjs';
 import { createMemoryServices } from '../standIns/memoryServices.mjs';
-import { createCompanyDriver } from './companyDriver.mjs';
-import { DEMO_HOSPITALS, DEMO_MODELS, DEMO_WARDS } from './directory.mjs';
-import { DEMO_PEOPLE } from './people.mjs';
+import { createDemoBackOffice, DEMO_ADMIN } from './backOffice.mjs';
+import { addMaintenanceHistory, addRepairHistory } from './history.mjs';
+import { addOpenWork } from './openWork.mjs';
+import { createRandom } from './random.mjs';
 
-const ADMIN = DEMO_PEOPLE.find((person) => person.role === 'admin');
+const HISTORY_DAY_COUNT = 90;
 
-export const hasDemoCompany = async ({ database }) => (await database.getRow('memberships', ADMIN.id)) !== null;
+const uploadReportPhotos = async (company, mediaStore) => {
+  const photo = await sharp('dev/demo/repairPhoto.svg').jpeg().toBuffer();
+  const uri = `data:image/jpeg;base64,${photo.toString('base64')}`;
 
-/** Builds the demo company by running the real commands in memory, then copies the rows to the emulator. */
-export const seedDemoCompany = async ({ auth, database }) => {
-  const services = { ...createMemoryServices(Date.now()), auth };
-  const company = await createCompanyDriver(services, {
-    name: 'Bayline Biomedical',
-    timeZone: 'America/Los_Angeles',
-    admin: ADMIN,
-  });
-  const hospitals = await Promise.all(DEMO_HOSPITALS.map(company.addHospital));
-  const models = await Promise.all(DEMO_MODELS.map(company.addModel));
-  for (const person of DEMO_PEOPLE.filter((other) => other !== ADMIN)) {
-    await company.addMember({ ...person, hospitalId: hospitals.find(({ name }) => name === person.hospitalName)?.id });
+  for (const { id, orgId, uploaderId, storageKey, mimeType } of await company.findRows('attachments')) {
+    await mediaStore.put({ key: storageKey, uri, mimeType });
+    await company.send({ id: uploaderId, orgId }, setUploadState, { attachmentId: id, uploadState: 'uploaded' });
   }
-  for (const [hospitalIndex, hospital] of hospitals.entries()) {
-    for (const [index, model] of models.entries()) {
-      const serial = `${DEMO_MODELS[index].serialPrefix}-${4100 + hospitalIndex}`;
-      const machine = await company.addMachine({
-        hospitalId: hospital.id,
-        modelId: model.id,
-        serial,
-        location: DEMO_WARDS[index],
-      });
-      if (index === hospitalIndex)
-        await company.reportFault(company.admin, machine, { description: DEMO_MODELS[index].faults[0][0] });
-    }
+};
+
+const readOldNotifications = async (company, latestTime) => {
+  for (const { id, orgId, userId } of await company.findRows('notifications', ['at', '<', latestTime])) {
+    await company.send({ id: userId, orgId }, markNotificationsRead, { notificationIds: [id] });
   }
+};
+
+export const hasDemoCompany = async ({ database }) => (await database.getRow('memberships', DEMO_ADMIN.id)) !== null;
+
+/** Builds the demo company by running the real commands in memory on a moved clock, then copies it to the emulator. */
+export const seedDemoCompany = async ({ auth, database }, mediaStore) => {
+  const now = Date.now();
+  const startTime = now - HISTORY_DAY_COUNT * DAY_MS;
+  const services = { ...createMemoryServices(startTime), auth };
+  const random = createRandom('demo');
+
+  const company = await createDemoBackOffice(services, random);
+  await addMaintenanceHistory(company, random, now - 7 * DAY_MS);
+  await addRepairHistory(company, random, startTime, now - 1.5 * DAY_MS);
+  await addOpenWork(company, random, now);
+
+  services.clock.time = now;
+  await uploadReportPhotos(company, mediaStore);
+  await readOldNotifications(company, now - DAY_MS / 4);
+  for (const job of Object.values(SCHEDULED_JOBS)) await job.run(services);
+
+  services.database.collections.delete('receipts');
   await copyRows(services.database, database);
 };

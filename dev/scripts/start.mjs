@@ -6,6 +6,7 @@ import { SCHEDULED_JOBS } from '../../functions/src/cron/index.js';
 import { hasDemoCompany, seedDemoCompany } from '../demo/seed.mjs';
 import { createEnvironment } from '../environment.mjs';
 import { createEmulatorServices } from '../functions/emulatorServices.mjs';
+import { createBrowserMediaStore } from '../standIns/browserMediaStore.mjs';
 import { startBackend, waitForInterrupt } from './backend.mjs';
 
 const isLan = process.argv.includes('--lan');
@@ -22,7 +23,7 @@ const stopBackend = await startBackend(environment, {
 const services = createEmulatorServices(environment);
 if (!(await hasDemoCompany(services))) {
   console.log('Creating the demo company…');
-  await seedDemoCompany(services);
+  await seedDemoCompany(services, createBrowserMediaStore(environment.getUrl('standIns')));
 }
 
 // The Functions emulator never fires schedules.

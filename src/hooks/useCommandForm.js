@@ -5,11 +5,13 @@ import { useSession } from './useSession';
 
 /**
  * A form that sends one command. What is typed is saved under `draftKey` until then, and restored after a restart.
- * `schema` replaces the command's own where the form needs extra checks; its output is the payload.
+ * `getDefinition(values)` can choose among several commands. `schema` replaces the command's own where the form needs
+ * extra checks; its output is the payload.
  */
 export const useCommandForm = ({
   definition,
-  schema = definition.schema,
+  getDefinition = () => definition,
+  schema,
   draftKey,
   defaultValues,
   toInput,
@@ -22,12 +24,12 @@ export const useCommandForm = ({
   };
 
   return useSchemaForm({
-    schema,
+    getSchema: (values) => schema ?? getDefinition(values).schema,
     toInput,
     defaultValues: { ...defaultValues, ...draftStore.getState()[draftKey] },
     onChange: saveDraft,
-    onSubmit: async (payload) => {
-      await sync.send(definition, payload);
+    onSubmit: async (payload, values) => {
+      await sync.send(getDefinition(values), payload);
       await saveDraft(undefined);
       onSent(payload);
     },

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { useServices } from './useServices';
@@ -7,12 +8,13 @@ import { useIsOffline } from './useSyncStatus';
 const PAGE_SIZE = 25;
 
 /**
- * Reads an ordered query a page at a time, without replay. It is read again when `revision` changes.
+ * Reads an ordered query a page at a time, without replay. It is read again on focus and when `revision` changes.
  * @returns {import('./useRows').Source}
  */
 export const usePagedQuery = (query, { revision, isEnabled = true } = {}) => {
   const { api } = useServices();
-  const canFetch = !useIsOffline() && isEnabled;
+  const isFocused = useIsFocused();
+  const canFetch = !useIsOffline() && isFocused && isEnabled;
   const { data, error, refetch, fetchNextPage, hasNextPage } = useInfiniteQuery(
     {
       queryKey: ['pages', query],

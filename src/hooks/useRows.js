@@ -78,3 +78,13 @@ export const useOrganization = () => useRow('organizations', useMember().orgId).
 
 /** Returns a collection's standing rows by id, archived ones included. */
 export const useRowsById = (collection) => indexRows(useStandingSource(collection).rows);
+
+/** Like `useRows`, limited to one hospital unless `hospitalId` is empty. */
+export const useHospitalRows = (collection, hospitalId) => {
+  const source = useRows(collection);
+  const rows = useMemo(
+    () => (hospitalId ? source.rows.filter((row) => row.hospitalId === hospitalId) : source.rows),
+    [source.rows, hospitalId],
+  );
+  return { ...source, rows };
+};

@@ -11,13 +11,21 @@ const getFieldErrors = (issues) => {
 };
 
 /**
- * A form validated by a domain schema. `toInput` turns the fields' values into the schema's input. `submit` rejects
- * with the first validation message, so that the button shows it even when its field is scrolled out of view.
+ * A form validated by a domain schema, or by the one that `getSchema(values)` chooses. `toInput` turns the fields'
+ * values into the schema's input. `submit` rejects with the first validation message, so that the button shows it
+ * even when its field is scrolled out of view.
  */
-export const useSchemaForm = ({ schema, defaultValues, toInput = (values) => values, onSubmit, onChange }) => {
+export const useSchemaForm = ({
+  schema,
+  getSchema = () => schema,
+  defaultValues,
+  toInput = (values) => values,
+  onSubmit,
+  onChange,
+}) => {
   // A form follows new default values until it is touched, so they are fixed at mount.
   const [initialValues] = useState(defaultValues);
-  const parseValues = (values) => schema.safeParse(toInput(values));
+  const parseValues = (values) => getSchema(values).safeParse(toInput(values));
 
   const form = useForm({
     defaultValues: initialValues,
@@ -36,7 +44,7 @@ export const useSchemaForm = ({ schema, defaultValues, toInput = (values) => val
     await form.handleSubmit();
     const { data, error } = parseValues(form.state.values);
     if (error) throw new UserError(error.issues[0].message);
-    await onSubmit(data);
+    await onSubmit(data, form.state.values);
   };
   return { form, submit };
 };

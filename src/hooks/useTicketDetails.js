@@ -9,7 +9,7 @@ export const useTicketDetails = (ticketId) => {
   const queries = getTicketDetailQueries(useMember(), ticketId);
   const events = useLiveQuery(queries.events);
   return {
-    events: { ...events, rows: [...events.rows].sort(compareEvents) },
+    events: { ...events, rows: events.rows.filter((event) => !event.isSkipped).sort(compareEvents) },
     attachments: [...useLiveQuery(queries.attachments).rows].sort(compareAttachments),
     reports: [...useLiveQuery(queries.reports).rows].sort((first, second) => second.submittedAt - first.submittedAt),
   };

@@ -18,3 +18,14 @@ export const MACHINE_STATUS_TONES = {
   under_service: 'warning',
   retired: 'textSecondary',
 };
+
+export const OUTCOME_TONES = {
+  repaired: 'good',
+  no_fault_found: 'good',
+  fixed_remotely: 'good',
+  duplicate: 'textSecondary',
+  beyond_repair: 'danger',
+  passed: 'good',
+  fault_found: 'danger',
+  not_available: 'warning',
+};

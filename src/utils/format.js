@@ -42,3 +42,9 @@ export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
 
 /** Formats a position as "lat, lng", or as an empty string if there is none. */
 export const formatPosition = ({ lat, lng }) => (lat === null ? '' : `${lat}, ${lng}`);
+
+/** Formats a number of hours, or a dash for null. */
+export const formatHours = (hours) => (hours === null ? '–' : `${hours.toFixed(1)} h`);
+
+/** Formats a share, or a dash if `total` is 0. It rounds down, so that only a perfect score reads 100%. */
+export const formatPercent = (count, total) => (total === 0 ? '–' : `${Math.floor((1000 * count) / total) / 10}%`);

@@ -20,6 +20,7 @@ export * from './review.js';
 export * from './status.js';
 export * from './symptoms.js';
 export * from './ticketAccess.js';
+export * from './ticketSearch.js';
 export * from './transitions.js';
 
 export const ticketCommands = [

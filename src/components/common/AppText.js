@@ -8,7 +8,7 @@ export const AppText = ({ variant = 'body', tone = 'text', isCentered, style, ..
     <Text
       style={[
         TYPOGRAPHY[variant],
-        { color: colors[tone], flexShrink: 1 },
+        { color: colors[tone], flexShrink: 1, minWidth: 0 },
         isCentered && { textAlign: 'center' },
         style,
       ]}

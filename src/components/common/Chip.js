@@ -39,13 +39,13 @@ export const ChipScroller = (scrollViewProps) => {
   );
 };
 
-/** One choice among `options`, each `{ value, label, count? }`. */
+/** One choice among `options`, each `{ value, label }`. */
 export const FilterChips = ({ label = 'Filter', options, value, onChange }) => (
   <ChipScroller role="radiogroup" aria-label={label}>
     {options.map((option) => (
       <Chip
         key={option.value}
-        label={option.count === undefined ? option.label : `${option.label} · ${option.count}`}
+        label={option.label}
         isSelected={option.value === value}
         onPress={() => onChange(option.value)}
       />

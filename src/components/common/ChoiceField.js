@@ -2,6 +2,11 @@ import { Chip } from './Chip';
 import { FieldFrame } from './FieldFrame';
 import { Row } from './Layout';
 
+export const YES_NO_OPTIONS = [
+  { value: true, label: 'Yes' },
+  { value: false, label: 'No' },
+];
+
 /** Returns the `{ value, label }` options for an object of labels by value. */
 export const toOptions = (labelsByValue) => Object.entries(labelsByValue).map(([value, label]) => ({ value, label }));
 

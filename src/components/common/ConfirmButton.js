@@ -1,25 +1,21 @@
-import { useState } from 'react';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
+import { SheetButton } from './SheetButton';
 
-/** A button that asks in a sheet before it calls `onConfirm`. */
-export const ConfirmButton = ({ title, message, confirmLabel, onConfirm, variant = 'danger', ...buttonProps }) => {
-  const [isOpen, setIsOpen] = useState(false);
-  const confirm = async () => {
-    await onConfirm();
-    setIsOpen(false);
+/** A button that asks in a sheet before it calls `onConfirm`. With `blocker`, a refusal, it explains that instead. */
+export const ConfirmButton = ({ title, message, confirmLabel, onConfirm, blocker, ...buttonProps }) => {
+  const renderSheet = (onClose) => {
+    const confirm = async () => {
+      await onConfirm();
+      onClose();
+    };
+    return (
+      <Sheet title={title} onClose={onClose}>
+        <AppText tone="textSecondary">{blocker ? blocker.refusal.message : message}</AppText>
+        {!blocker && <Button label={confirmLabel} onPress={confirm} />}
+      </Sheet>
+    );
   };
-
-  return (
-    <>
-      <Button variant={variant} onPress={() => setIsOpen(true)} {...buttonProps} />
-      {isOpen && (
-        <Sheet title={title} onClose={() => setIsOpen(false)}>
-          <AppText tone="textSecondary">{message}</AppText>
-          <Button label={confirmLabel} onPress={confirm} />
-        </Sheet>
-      )}
-    </>
-  );
+  return <SheetButton variant="danger" renderSheet={renderSheet} {...buttonProps} />;
 };

@@ -3,11 +3,13 @@ import { AppText } from './AppText';
 import { Row, Stack } from './Layout';
 
 /** Shows `items`, an object of values by label. Empty values are left out. */
-export const DetailList = ({ items }) => (
-  <Stack gap="sm">
-    {Object.entries(items)
-      .filter(([, value]) => value)
-      .map(([label, value]) => (
+export const DetailList = ({ items }) => {
+  const entries = Object.entries(items).filter(([, value]) => value);
+  if (entries.length === 0) return null;
+
+  return (
+    <Stack gap="sm">
+      {entries.map(([label, value]) => (
         <Row key={label} gap="md" style={styles.row}>
           <AppText variant="detail" tone="textQuiet" style={styles.label}>
             {label}
@@ -17,7 +19,8 @@ export const DetailList = ({ items }) => (
           </AppText>
         </Row>
       ))}
-  </Stack>
-);
+    </Stack>
+  );
+};
 
 const styles = StyleSheet.create({ row: { alignItems: 'flex-start' }, label: { flex: 2 }, value: { flex: 3 } });

@@ -38,8 +38,8 @@ export const ListPage = ({
     return compareRows ? [...filteredRows].sort(compareRows) : filteredRows;
   }, [foundRows, filter, compareRows]);
 
-  const emptyProps =
-    source.rows.length === 0 ? { empty, emptyAction } : { empty: 'Nothing matches. Try another search or filter.' };
+  const noMatchMessage = (search === '' && filter?.empty) || 'Nothing matches. Try another search or filter.';
+  const emptyProps = source.rows.length === 0 ? { empty, emptyAction } : { empty: noMatchMessage };
   const toolbar = (
     <>
       <SearchField label={searchLabel} value={search} onChange={setSearch} />

@@ -63,6 +63,7 @@ export const Sheet = ({ title, toolbar, isList, onClose, children }) => {
     <BottomSheetModal
       ref={sheetRef}
       onDismiss={onClose}
+      stackBehavior="push"
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}

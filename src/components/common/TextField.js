@@ -36,4 +36,4 @@ export const TextField = ({ label, hint, error, kind = 'text', onChange, ...inpu
   );
 };
 
-const styles = StyleSheet.create({ multiline: { minHeight: 104, textAlignVertical: 'top' } });
+const styles = StyleSheet.create({ multiline: { minHeight: 88, textAlignVertical: 'top' } });

@@ -1,9 +1,10 @@
-import { acceptJob, advanceJob } from '@mendward/domain';
+import { acceptJob, advanceJob, getCurrentHold, resumeJob } from '@mendward/domain';
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Navigation from 'lucide-react-native/icons/navigation';
+import Play from 'lucide-react-native/icons/play';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useSendCommand } from '../../hooks/useSession';
 import { Button } from '../common';
@@ -18,6 +19,16 @@ export const NextStepButton = ({ ticket }) => {
     icon: Check,
     onPress: () => send(acceptJob, { ticketId: ticket.id, version: ticket.version }),
   };
+
+  const hold = getCurrentHold(ticket);
+  if (hold)
+    return (
+      <Button
+        icon={Play}
+        label={hold.returnAt ? 'Arrived' : 'Resume'}
+        onPress={() => send(resumeJob, { ticketId: ticket.id })}
+      />
+    );
 
   const stepsByStatus = {
     open: acceptStep,

@@ -1,3 +1,5 @@
+import { getHoldSentence } from '../tickets/statusSentence';
+
 const SENTENCES = {
   open: 'This job is on offer to you.',
   assigned: 'Dispatch assigned this job to you.',
@@ -11,4 +13,4 @@ const SENTENCES = {
 };
 
 /** Returns one plain sentence on where a job stands, for its technician. */
-export const getJobSentence = (ticket) => SENTENCES[ticket.status];
+export const getJobSentence = (ticket) => getHoldSentence(ticket) ?? SENTENCES[ticket.status];

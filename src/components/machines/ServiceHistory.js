@@ -5,10 +5,16 @@ import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useMember } from '../../hooks/useSession';
 import { formatDate } from '../../utils/format';
 import { AppText, InlineList, RowCard, Section } from '../common';
+import { getReportPills } from '../reports/reportPills';
 
 export const ServiceHistory = ({ machine }) => {
   const navigation = useNavigation();
   const reports = usePagedQuery(getServiceHistoryQuery(useMember(), machine.id), { revision: machine.updatedAt });
+
+  const openReport = ({ ticketId, visitId, machineId }) =>
+    ticketId
+      ? navigation.navigate('Ticket', { id: ticketId })
+      : navigation.navigate('MaintenanceRecord', { visitId, machineId });
 
   return (
     <Section title="Service history">
@@ -20,7 +26,8 @@ export const ServiceHistory = ({ machine }) => {
           <RowCard
             title={formatDate(report.submittedAt)}
             detail={report.technicianName}
-            onPress={() => navigation.navigate('Ticket', { id: report.ticketId })}
+            pills={getReportPills(report)}
+            onPress={() => openReport(report)}
           >
             <AppText variant="detail" numberOfLines={3}>
               {report.workDone}

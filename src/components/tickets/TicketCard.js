@@ -1,11 +1,11 @@
-import { isOverdue } from '@mendward/domain';
+import { isOverdue, isUnfinished } from '@mendward/domain';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useIsClaimUnconfirmed } from '../../hooks/useIsClaimUnconfirmed';
 import { useNow } from '../../hooks/useNow';
 import { useMember } from '../../hooks/useSession';
 import { SPACE } from '../../theme/tokens';
-import { joinDetails } from '../../utils/format';
+import { formatDate, joinDetails } from '../../utils/format';
 import { AppText, Card, PillRow, Row, Stack, Touchable } from '../common';
 import { getTicketPills } from './ticketPills';
 
@@ -13,9 +13,14 @@ import { getTicketPills } from './ticketPills';
 export const TicketCard = ({ ticket, children }) => {
   const navigation = useNavigation();
   const now = useNow();
-  const isStaff = useMember().role === 'staff';
+  const { id: memberId, role } = useMember();
   const claimPill = useIsClaimUnconfirmed(ticket) && { label: 'Not yours yet', tone: 'warning' };
-  const location = joinDetails(!isStaff && ticket.hospital.name, ticket.machine.location);
+  const detail = joinDetails(
+    role !== 'staff' && ticket.hospital.name,
+    ticket.machine.location,
+    ticket.technicianId !== memberId && ticket.technician?.name,
+    !isUnfinished(ticket) && formatDate(ticket.createdAt),
+  );
 
   return (
     <Card gap="md" tone={isOverdue(ticket, now) && !ticket.isLocalOnly ? 'danger' : undefined}>
@@ -23,9 +28,9 @@ export const TicketCard = ({ ticket, children }) => {
         <Row style={styles.titleRow}>
           <Stack gap="none" isFlexible>
             <AppText variant="heading">{ticket.machine.name}</AppText>
-            {location !== '' && (
+            {detail !== '' && (
               <AppText variant="detail" tone="textQuiet">
-                {location}
+                {detail}
               </AppText>
             )}
           </Stack>

@@ -1,14 +1,17 @@
 import { useNow } from '../../hooks/useNow';
 import { useTicketDetails } from '../../hooks/useTicketDetails';
-import { AppText, Card, Columns, Page, PillRow, Section } from '../common';
+import { AppText, Card, Columns, Page, PillRow, Section, Stack } from '../common';
 import { ReportCard } from '../reports/ReportCard';
 import { CommentForm } from './CommentForm';
 import { ProblemCard } from './ProblemCard';
 import { getTicketPills } from './ticketPills';
 import { Timeline } from './Timeline';
 
-/** The layout that every role's ticket screen shares. `children` follow the headline, and `moreActions` the problem. */
-export const TicketPage = ({ ticket, headline, canComment = true, moreActions, footer, children }) => {
+/**
+ * The layout that every role's ticket screen shares. `children` follow the headline, `moreActions` follow the
+ * problem, and `background` precedes the timeline.
+ */
+export const TicketPage = ({ ticket, headline, canComment = true, moreActions, background, footer, children }) => {
   const { events, attachments, reports } = useTicketDetails(ticket.id);
   const now = useNow();
   const getAttachments = (reportId) => attachments.filter((attachment) => attachment.reportId === reportId);
@@ -32,11 +35,12 @@ export const TicketPage = ({ ticket, headline, canComment = true, moreActions, f
       <Section title="The problem">
         <ProblemCard ticket={ticket} attachments={getAttachments(null)} />
       </Section>
-      {moreActions}
+      {moreActions && <Stack gap="sm">{moreActions}</Stack>}
     </>
   );
   const history = (
     <>
+      {background}
       <Section title="Timeline">
         <Timeline source={events} />
       </Section>

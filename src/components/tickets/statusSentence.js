@@ -1,3 +1,6 @@
+import { getCurrentHold, HOLD_REASON_LABELS } from '@mendward/domain';
+import { formatDateTime } from '../../utils/format';
+
 const SENTENCES = {
   open: () => 'Received. Waiting for a technician.',
   assigned: (name) => `Assigned to ${name}, who has not accepted yet.`,
@@ -10,8 +13,17 @@ const SENTENCES = {
   cancelled: () => 'This ticket was cancelled.',
 };
 
+/** Returns why a job is waiting and until when, or null if it is not on hold. */
+export const getHoldSentence = (ticket) => {
+  const hold = getCurrentHold(ticket);
+  if (!hold) return null;
+  return `${HOLD_REASON_LABELS[hold.reason]}. ${hold.returnAt ? `The return visit is ${formatDateTime(hold.returnAt)}.` : 'There is no return date yet.'}`;
+};
+
 /** Returns one plain sentence on where a ticket stands. */
 export const getStatusSentence = (ticket) => {
-  if (ticket.isLocalOnly) return 'Saved on this phone. The service team has not received it yet.';
-  return SENTENCES[ticket.status](ticket.technician?.name);
+  if (ticket.isLocalOnly && ticket.status === 'open')
+    return 'Saved on this phone. The service team has not received it yet.';
+  if (ticket.outcome === 'beyond_repair') return 'The machine is beyond repair. Do not use it.';
+  return getHoldSentence(ticket) ?? SENTENCES[ticket.status](ticket.technician?.name);
 };

@@ -1,32 +1,27 @@
-import { isUnfinished } from '@mendward/domain';
-
-const hasStatus =
-  (...statuses) =>
-  (ticket) =>
-    statuses.includes(ticket.status);
+import { UNFINISHED_STATUSES } from '@mendward/domain';
 
 /** The stages that staff see their open tickets counted and filtered by. */
 export const STAGE_FILTERS = [
-  { value: 'waiting', label: 'Waiting', tone: 'warning', matches: hasStatus('open', 'assigned') },
-  { value: 'coming', label: 'Help coming', tone: 'primary', matches: hasStatus('accepted', 'en_route') },
-  { value: 'working', label: 'Being fixed', tone: 'primary', matches: hasStatus('on_site', 'in_progress') },
+  { value: 'waiting', label: 'Waiting', tone: 'warning', statuses: ['open', 'assigned'] },
+  { value: 'coming', label: 'Help coming', tone: 'primary', statuses: ['accepted', 'en_route'] },
+  { value: 'working', label: 'Being fixed', tone: 'primary', statuses: ['on_site', 'in_progress'] },
 ];
 
 export const STAFF_TICKET_FILTERS = [
-  { value: 'open', label: 'Open', matches: isUnfinished },
-  { value: 'resolved', label: 'To confirm', matches: hasStatus('resolved') },
-  ...STAGE_FILTERS,
   { value: 'all', label: 'All' },
+  { value: 'open', label: 'Open', statuses: UNFINISHED_STATUSES },
+  { value: 'resolved', label: 'To confirm', statuses: ['resolved'] },
+  ...STAGE_FILTERS,
+  { value: 'closed', label: 'Closed', statuses: ['closed', 'cancelled'] },
 ];
 
-export const getTicketSearchFields = ({ reference, machine, hospital, description }) => [
+export const getTicketSearchFields = ({ reference, machine, hospital, technician, description }) => [
   reference,
   reference.replace('-', ''),
   machine.name,
   machine.serial,
   machine.location,
   hospital.name,
+  technician?.name,
   description,
 ];
-
-export const compareNewestFirst = (first, second) => second.createdAt - first.createdAt;

@@ -1,4 +1,11 @@
-import { HOUR_MS, isOverdue, isUnfinished, PRIORITY_LABELS, TICKET_STATUS_LABELS } from '@mendward/domain';
+import {
+  getCurrentHold,
+  HOUR_MS,
+  isOverdue,
+  isUnfinished,
+  PRIORITY_LABELS,
+  TICKET_STATUS_LABELS,
+} from '@mendward/domain';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { PRIORITY_TONES, TICKET_STATUS_TONES } from '../../theme/tones';
@@ -17,10 +24,18 @@ const getDuePill = (ticket, now) => {
   };
 };
 
+const getStatusPill = (ticket) =>
+  getCurrentHold(ticket)
+    ? { label: 'On hold', tone: 'warning' }
+    : { label: TICKET_STATUS_LABELS[ticket.status], tone: TICKET_STATUS_TONES[ticket.status] };
+
 /** A ticket that the server has not received has no status and no due time yet. */
 export const getTicketPills = (ticket, now) => [
   ticket.isPending && PENDING_PILL,
-  !ticket.isLocalOnly && { label: TICKET_STATUS_LABELS[ticket.status], tone: TICKET_STATUS_TONES[ticket.status] },
+  !ticket.isLocalOnly && getStatusPill(ticket),
+  ticket.decline && isUnfinished(ticket) && { label: 'Handed back', tone: 'warning' },
+  ticket.isHarmReported && { label: 'Possible harm', tone: 'danger' },
+  ticket.previousTicketId && { label: 'Repeat fault', tone: 'warning' },
   ticket.priority !== 'normal' && { label: PRIORITY_LABELS[ticket.priority], tone: PRIORITY_TONES[ticket.priority] },
   !ticket.isLocalOnly && isUnfinished(ticket) && getDuePill(ticket, now),
 ];

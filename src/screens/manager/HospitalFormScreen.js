@@ -1,5 +1,6 @@
 import { hospitalFormSchema, saveHospital } from '@mendward/domain';
 import { Button, EditPage, FormField, Page } from '../../components/common';
+import { PositionField } from '../../components/hospitals/PositionField';
 import { useCommandForm } from '../../hooks/useCommandForm';
 import { createId } from '../../utils/createId';
 import { formatPosition } from '../../utils/format';
@@ -23,13 +24,7 @@ const HospitalForm = ({ hospital, navigation }) => {
     >
       <FormField form={form} name="name" label="Name" kind="name" />
       <FormField form={form} name="address" label="Address" />
-      <FormField
-        form={form}
-        name="position"
-        label="Position"
-        placeholder="37.77409, -122.45375"
-        hint="Latitude, longitude. Without it there is no map or arrival time."
-      />
+      <FormField form={form} name="position" control={PositionField} />
       <FormField
         form={form}
         name="regionName"

@@ -1,6 +1,7 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Hospital from 'lucide-react-native/icons/hospital';
 import Plus from 'lucide-react-native/icons/plus';
-import { IconButton, ListPage, RowCard } from '../../components/common';
+import { Button, IconButton, ListPage, Row, RowCard } from '../../components/common';
 import { HOSPITAL_PRESENTER } from '../../components/hospitals/hospitalPresenter';
 import { useRows } from '../../hooks/useRows';
 
@@ -19,13 +20,23 @@ export const HospitalsScreen = ({ navigation }) => {
       searchLabel="Name, address or region"
       getSearchFields={HOSPITAL_PRESENTER.getSearchFields}
       filters={FILTERS}
-      empty="Add the hospitals that you look after."
+      header={
+        <Row>
+          <Button
+            variant="link"
+            icon={FileSpreadsheet}
+            label="Import or export"
+            onPress={() => navigation.navigate('Import', { kind: 'hospitals' })}
+          />
+        </Row>
+      }
+      empty="Add the hospitals that you look after, or import them from a spreadsheet."
       emptyIcon={Hospital}
       emptyAction={{ label: 'Add your first hospital', onPress: addHospital }}
       renderRow={(hospital) => (
         <RowCard
           {...HOSPITAL_PRESENTER.getCardProps(hospital)}
-          onPress={() => navigation.navigate('HospitalForm', { id: hospital.id })}
+          onPress={() => navigation.navigate('Hospital', { id: hospital.id })}
         />
       )}
     />

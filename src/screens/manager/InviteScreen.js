@@ -4,11 +4,12 @@ import { AccessFields } from '../../components/team/AccessFields';
 import { useCommandForm } from '../../hooks/useCommandForm';
 import { createId } from '../../utils/createId';
 
-export const InviteScreen = ({ navigation }) => {
+export const InviteScreen = ({ navigation, route }) => {
+  const hospitalId = route.params?.hospitalId ?? null;
   const { form, submit } = useCommandForm({
     definition: inviteMember,
-    draftKey: 'invite',
-    defaultValues: { email: '', displayName: '', phone: '', role: 'staff', hospitalId: null, regionNames: [] },
+    draftKey: `invite:${hospitalId ?? ''}`,
+    defaultValues: { email: '', displayName: '', phone: '', role: 'staff', hospitalId, regionNames: [] },
     toInput: (values) => ({ ...values, id: createId() }),
     onSent: () => navigation.goBack(),
   });

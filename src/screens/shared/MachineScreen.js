@@ -1,10 +1,14 @@
-import { isUnfinished } from '@mendward/domain';
+import { isManager, isUnfinished } from '@mendward/domain';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import { Button, Columns, DetailPage, Page, Row, Section } from '../../components/common';
+import { Button, Columns, DetailPage, IconButton, Notice, Page, Row, Section } from '../../components/common';
+import { MachineAdminActions } from '../../components/machines/MachineAdminActions';
 import { MachineFacts } from '../../components/machines/MachineFacts';
 import { ServiceHistory } from '../../components/machines/ServiceHistory';
 import { TicketCard } from '../../components/tickets/TicketCard';
 import { useRows } from '../../hooks/useRows';
+import { useMember } from '../../hooks/useSession';
 
 const MachineDetails = ({ machine, navigation }) => {
   const openTickets = useRows('tickets').rows.filter(
@@ -12,8 +16,20 @@ const MachineDetails = ({ machine, navigation }) => {
   );
   const isInService = machine.status !== 'retired' && !machine.isArchived;
 
+  const member = useMember();
+  const canManage = isManager(member) && !machine.isArchived;
+
   const footer = isInService && (
     <Row isWrapping>
+      {member.role === 'staff' && (
+        <Button
+          variant="secondary"
+          icon={ListChecks}
+          label="Troubleshoot"
+          isFlexible
+          onPress={() => navigation.navigate('SelfDiagnosis', { id: machine.id })}
+        />
+      )}
       <Button
         icon={Plus}
         label="Report issue"
@@ -24,6 +40,9 @@ const MachineDetails = ({ machine, navigation }) => {
   );
   const currentState = (
     <>
+      {machine.isArchived && (
+        <Notice title="This machine was moved or deleted" message="Its history at this hospital is kept here." />
+      )}
       <MachineFacts machine={machine} />
       {openTickets.length > 0 && (
         <Section title="Open tickets">
@@ -32,11 +51,26 @@ const MachineDetails = ({ machine, navigation }) => {
           ))}
         </Section>
       )}
+      {canManage && <MachineAdminActions machine={machine} />}
     </>
   );
 
   return (
-    <Page eyebrow={machine.kind} title={machine.name} footer={footer} isWide>
+    <Page
+      eyebrow={machine.kind}
+      title={machine.name}
+      actions={
+        canManage && (
+          <IconButton
+            icon={Pencil}
+            label="Edit machine"
+            onPress={() => navigation.navigate('MachineForm', { id: machine.id })}
+          />
+        )
+      }
+      footer={footer}
+      isWide
+    >
       <Columns start={currentState} end={<ServiceHistory machine={machine} />} />
     </Page>
   );

@@ -3,6 +3,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import LogOut from 'lucide-react-native/icons/log-out';
 import User from 'lucide-react-native/icons/user';
 import { ChoiceField, ConfirmButton, DetailList, Page, RowCard, toOptions } from '../../components/common';
+import { AwayField } from '../../components/team/AwayField';
 import { useOrganization, useRow } from '../../hooks/useRows';
 import { useServices } from '../../hooks/useServices';
 import { useMember } from '../../hooks/useSession';
@@ -34,6 +35,7 @@ export const ProfileScreen = ({ navigation }) => {
           }}
         />
       </RowCard>
+      {member.role === 'technician' && <AwayField />}
       <ChoiceField label="Theme" options={THEME_OPTIONS} value={themeName} onChange={setThemeName} />
       <RowCard
         icon={CloudUpload}

@@ -1,11 +1,14 @@
-import { isUnfinished } from '@mendward/domain';
+import { compareByUrgency, isUnfinished } from '@mendward/domain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Plus from 'lucide-react-native/icons/plus';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Button, FigureTiles, Hero, LiveList, Row, Section, Stack } from '../../components/common';
 import { HomePage } from '../../components/notifications/HomePage';
 import { TicketCard } from '../../components/tickets/TicketCard';
-import { compareNewestFirst, STAGE_FILTERS } from '../../components/tickets/ticketFilters';
+import { STAGE_FILTERS } from '../../components/tickets/ticketFilters';
+import { VisitCard } from '../../components/visits/VisitCard';
+import { compareVisits } from '../../components/visits/visitText';
 import { useRow, useRows } from '../../hooks/useRows';
 import { useMember } from '../../hooks/useSession';
 
@@ -13,7 +16,8 @@ export const StaffHomeScreen = ({ navigation }) => {
   const hospital = useRow('hospitals', useMember().hospitalId).row;
   const tickets = useRows('tickets');
   const faultyCount = useRows('machines').rows.filter((machine) => machine.status === 'faulty').length;
-  const openTickets = tickets.rows.filter(isUnfinished).sort(compareNewestFirst);
+  const openTickets = tickets.rows.filter(isUnfinished).sort(compareByUrgency);
+  const [nextVisit] = [...useRows('visits').rows].sort(compareVisits);
   const resolvedTickets = tickets.rows.filter((ticket) => ticket.status === 'resolved');
   const showTickets = (filter) => navigation.navigate('Tickets', { filter });
 
@@ -40,16 +44,28 @@ export const StaffHomeScreen = ({ navigation }) => {
         ]}
       />
       <FigureTiles
-        tiles={STAGE_FILTERS.map(({ value, label, tone, matches }) => ({
+        tiles={STAGE_FILTERS.map(({ value, label, tone, statuses }) => ({
           label,
           tone,
-          value: openTickets.filter(matches).length,
+          value: openTickets.filter((ticket) => statuses.includes(ticket.status)).length,
           onPress: () => showTickets(value),
         }))}
       />
       <Row isWrapping>
-        <Button icon={Plus} label="Report an issue" isFlexible onPress={() => navigation.navigate('NewTicket')} />
+        <Button icon={ScanLine} label="Scan" isFlexible onPress={() => navigation.navigate('Scan')} />
+        <Button
+          variant="secondary"
+          icon={Plus}
+          label="Report an issue"
+          isFlexible
+          onPress={() => navigation.navigate('NewTicket')}
+        />
       </Row>
+      {nextVisit && (
+        <Section title="Next visit">
+          <VisitCard visit={nextVisit} showsDate />
+        </Section>
+      )}
       <Section title="Your hospital’s tickets" />
     </Stack>
   );

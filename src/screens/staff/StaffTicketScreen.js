@@ -1,26 +1,71 @@
-import { confirmTicket } from '@mendward/domain';
+import { confirmTicket, isAwaitingAcceptance, reportStillBroken } from '@mendward/domain';
 import Check from 'lucide-react-native/icons/check';
-import { Button, DetailPage } from '../../components/common';
+import { CommandButton, ConfirmButton, DetailPage, Row } from '../../components/common';
+import { EtaCard } from '../../components/eta/EtaCard';
 import { CancelTicketButton } from '../../components/tickets/CancelTicketButton';
+import { OnCallNotice } from '../../components/tickets/OnCallNotice';
 import { getStatusSentence } from '../../components/tickets/statusSentence';
 import { TechnicianContact } from '../../components/tickets/TicketContacts';
+import { TicketLinks } from '../../components/tickets/TicketLinks';
 import { TicketPage } from '../../components/tickets/TicketPage';
 import { useSendCommand } from '../../hooks/useSession';
+import { createId } from '../../utils/createId';
 
-const ConfirmationButtons = ({ ticket }) => {
+const ConfirmationButtons = ({ ticket, navigation }) => {
   const send = useSendCommand();
-  return <Button icon={Check} label="Confirm" onPress={() => send(confirmTicket, { ticketId: ticket.id })} />;
+  const reopenTicket = async () => {
+    const followUpTicketId = createId();
+    await send(reportStillBroken, { ticketId: ticket.id, followUpTicketId });
+    navigation.replace('Ticket', { id: followUpTicketId });
+  };
+
+  return (
+    <Row isWrapping>
+      {ticket.outcome !== 'beyond_repair' && (
+        <ConfirmButton
+          label="Still broken"
+          title="Is it still broken?"
+          message="This ticket is closed, and a new one is opened for the same fault."
+          confirmLabel="Yes, report it again"
+          onConfirm={reopenTicket}
+        />
+      )}
+      <CommandButton
+        icon={Check}
+        label="Confirm"
+        isFlexible
+        definition={confirmTicket}
+        payload={{ ticketId: ticket.id }}
+      />
+    </Row>
+  );
 };
 
-export const StaffTicketScreen = ({ route }) => (
+export const StaffTicketScreen = ({ navigation, route }) => (
   <DetailPage title="Ticket" collection="tickets" id={route.params.id}>
     {(ticket) => (
       <TicketPage
         ticket={ticket}
         headline={getStatusSentence(ticket)}
-        moreActions={<CancelTicketButton ticket={ticket} />}
-        footer={ticket.status === 'resolved' && <ConfirmationButtons ticket={ticket} />}
+        moreActions={
+          <>
+            <TicketLinks ticket={ticket} />
+            <CancelTicketButton ticket={ticket} />
+          </>
+        }
+        footer={ticket.status === 'resolved' && <ConfirmationButtons ticket={ticket} navigation={navigation} />}
       >
+        {ticket.priority === 'critical' && isAwaitingAcceptance(ticket) && (
+          <OnCallNotice
+            title={
+              ticket.isPending
+                ? 'This critical ticket has not been sent'
+                : 'Nobody has accepted this critical ticket yet'
+            }
+            message="If it cannot wait, phone the service team."
+          />
+        )}
+        <EtaCard ticket={ticket} />
         <TechnicianContact technician={ticket.technician} />
       </TicketPage>
     )}

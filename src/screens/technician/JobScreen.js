@@ -1,23 +1,42 @@
 import { isUnfinished } from '@mendward/domain';
-import { DetailPage } from '../../components/common';
+import { DetailPage, Notice } from '../../components/common';
+import { LocationNotice } from '../../components/eta/LocationNotice';
+import { JobActions } from '../../components/jobs/JobActions';
 import { getJobSentence } from '../../components/jobs/jobSentence';
 import { NextStepButton } from '../../components/jobs/NextStepButton';
+import { RecentServices } from '../../components/jobs/RecentServices';
+import { JobMap } from '../../components/map/JobMap';
 import { HospitalContact } from '../../components/tickets/TicketContacts';
 import { TicketPage } from '../../components/tickets/TicketPage';
 import { useIsClaimUnconfirmed } from '../../hooks/useIsClaimUnconfirmed';
 
 const JobDetails = ({ ticket }) => {
-  const headline = useIsClaimUnconfirmed(ticket)
-    ? 'Not yours yet. Someone else may take it before you have signal.'
-    : getJobSentence(ticket);
+  const isClaimUnconfirmed = useIsClaimUnconfirmed(ticket);
+  const isOffer = ticket.status === 'open';
+  const isActive = isUnfinished(ticket);
+
   return (
     <TicketPage
       ticket={ticket}
-      headline={headline}
-      canComment={ticket.status !== 'open'}
-      footer={isUnfinished(ticket) && <NextStepButton ticket={ticket} />}
+      headline={
+        isClaimUnconfirmed ? 'Not yours yet. Someone else may take it before you have signal.' : getJobSentence(ticket)
+      }
+      canComment={!isOffer}
+      moreActions={isActive && !isOffer && <JobActions ticket={ticket} />}
+      background={<RecentServices services={ticket.machine.recentServices} />}
+      footer={isActive && <NextStepButton ticket={ticket} />}
     >
-      <HospitalContact hospital={ticket.hospital} />
+      {ticket.decline && isActive && (
+        <Notice
+          tone="warning"
+          title="You handed this job back"
+          message="It stays in your list until dispatch gives it to someone else."
+        />
+      )}
+      <LocationNotice ticket={ticket} />
+      <HospitalContact hospital={ticket.hospital}>
+        {isActive && !ticket.statusTimes.on_site && <JobMap ticket={ticket} />}
+      </HospitalContact>
     </TicketPage>
   );
 };
@@ -27,7 +46,7 @@ export const JobScreen = ({ route }) => (
     title="Job"
     collection="tickets"
     id={route.params.id}
-    missing="This job was taken by someone else, or cancelled."
+    missing="This job went to someone else, or was cancelled."
   >
     {(ticket) => <JobDetails ticket={ticket} />}
   </DetailPage>

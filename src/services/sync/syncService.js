@@ -1,6 +1,7 @@
-import { getStandingQueries, replayCommands } from '@mendward/domain';
+import { getStandingQueries, parseInput, replayCommands } from '@mendward/domain';
 import { QueryClient } from '@tanstack/react-query';
 import { createStore } from 'zustand';
+import { UserError } from '../../utils/errors';
 import { createCachePersistence } from './cachePersistence';
 import { createDetailSubscriptions } from './detailSubscriptions';
 import { createLiveQueries } from './liveQueries';
@@ -106,7 +107,9 @@ export const startSync = async (member, { api, storage, reportError }) => {
     probeServer: sender.probeServer,
     /** Stores a command and resolves without waiting for the network. */
     send: async (definition, payload) => {
-      await outbox.enqueue(definition.type, definition.schema.parse(payload));
+      const { data, refusal } = parseInput(definition.schema, payload);
+      if (refusal) throw new UserError(refusal.message);
+      await outbox.enqueue(definition.type, data);
       sender.flush();
     },
     resend: async (entry) => {

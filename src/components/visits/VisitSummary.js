@@ -1,0 +1,50 @@
+import { isManager } from '@mendward/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useMember } from '../../hooks/useSession';
+import { formatDate, formatDateTime, formatTime } from '../../utils/format';
+import { AppText, Button, Card, DetailList, Notice, PillRow, Stack } from '../common';
+import { SignatureImage } from '../reports/SignatureImage';
+import { HospitalContact } from '../tickets/TicketContacts';
+import { RescheduleAnswerButtons } from './VisitPlanning';
+import { getVisitPills } from './visitText';
+
+export const VisitSummary = ({ visit }) => {
+  const navigation = useNavigation();
+  const member = useMember();
+  const { rescheduleRequest: request } = visit;
+  const canAskToReschedule = member.role === 'technician' && visit.status !== 'done' && !visit.isArchived && !request;
+
+  return (
+    <Stack gap="sm">
+      {request && (
+        <Notice
+          tone="warning"
+          title={`Asked to move to ${formatDateTime(request.proposedStart)}`}
+          message={request.reason}
+        >
+          {isManager(member) && <RescheduleAnswerButtons visit={visit} />}
+        </Notice>
+      )}
+      <Card gap="md">
+        <AppText variant="title">{`${formatDateTime(visit.plannedStart)} to ${formatTime(visit.plannedEnd)}`}</AppText>
+        <PillRow pills={getVisitPills(visit)} />
+        <DetailList
+          items={{
+            Technician: visit.technician?.name,
+            Finished: visit.finishedAt && formatDate(visit.finishedAt),
+            'For the hospital': visit.signatoryName,
+          }}
+        />
+        <SignatureImage signature={visit.signature} />
+        {canAskToReschedule && (
+          <Button
+            variant="secondary"
+            label="Ask to reschedule"
+            onPress={() => navigation.navigate('Reschedule', { id: visit.id })}
+          />
+        )}
+      </Card>
+      {member.role !== 'staff' && <HospitalContact hospital={visit.hospital} />}
+    </Stack>
+  );
+};

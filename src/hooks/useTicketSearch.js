@@ -1,0 +1,24 @@
+import { MAX_SEARCHED_MACHINE_COUNT, normalizeText, parseTicketReference } from '@mendward/domain';
+import { useRows } from './useRows';
+import { useSearch } from './useSearch';
+import { useTicketHistory } from './useTicketHistory';
+
+const getSerial = (machine) => [machine.serial];
+
+/** Returns the paged tickets that match `filters`, plus any in the whole history whose reference or serial is `search`. */
+export const useTicketSearch = (filters, search) => {
+  const reference = parseTicketReference(search);
+  const serial = normalizeText(search);
+  const machines = useSearch(useRows('machines').rows, search, getSerial);
+  const machineIds = machines
+    .filter((machine) => serial !== '' && machine.serial.length === serial.length)
+    .slice(0, MAX_SEARCHED_MACHINE_COUNT)
+    .map(({ id }) => id);
+
+  const pages = useTicketHistory(machineIds.length > 0 ? [...filters, ['machineId', 'in', machineIds]] : filters);
+  const byReference = useTicketHistory([...filters, ['reference', '==', reference]], { isEnabled: reference !== null });
+  return {
+    ...pages,
+    rows: [...byReference.rows, ...pages.rows.filter((ticket) => !byReference.rows.some(({ id }) => id === ticket.id))],
+  };
+};
