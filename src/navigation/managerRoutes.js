@@ -37,9 +37,11 @@ import { NewTicketScreen } from '../screens/shared/NewTicketScreen';
 import { MANAGER_GUIDE_SCREENS } from './guideRoutes';
 import { IMPORT_SCREENS } from './importRoutes';
 import { MANAGER_LABEL_SCREENS } from './labelRoutes';
+import { REPORT_TABS } from './reportRoutes';
 import { PROFILE_TAB, SHARED_SCREENS } from './sharedRoutes';
 
 const RAIL_ONLY_TABS = [
+  ...REPORT_TABS,
   { name: 'Hospitals', path: 'hospitals', label: 'Hospitals', icon: Hospital, component: HospitalsScreen },
   { name: 'Equipment', path: 'equipment', label: 'Equipment', icon: Stethoscope, component: EquipmentScreen },
   { name: 'Team', path: 'team', label: 'Team', icon: Users, component: TeamScreen },

@@ -9,6 +9,7 @@ import { StaffTicketScreen } from '../screens/staff/StaffTicketScreen';
 import { StaffTicketsScreen } from '../screens/staff/StaffTicketsScreen';
 import { STAFF_GUIDE_SCREENS } from './guideRoutes';
 import { STAFF_LABEL_SCREENS } from './labelRoutes';
+import { REPORT_TABS } from './reportRoutes';
 import { PROFILE_TAB, SHARED_SCREENS } from './sharedRoutes';
 
 export const STAFF_ROUTES = {
@@ -16,6 +17,7 @@ export const STAFF_ROUTES = {
     { name: 'Home', path: '', label: 'Home', icon: House, component: StaffHomeScreen },
     { name: 'Tickets', path: 'tickets', label: 'Tickets', icon: ClipboardList, component: StaffTicketsScreen },
     { name: 'Machines', path: 'machines', label: 'Machines', icon: Stethoscope, component: MachinesScreen },
+    ...REPORT_TABS,
     PROFILE_TAB,
   ],
   screens: [

@@ -3,6 +3,7 @@ import { recordCrash } from './crashController.js';
 import { etaControllers } from './etaController.js';
 import { importControllers } from './importController.js';
 import { acceptInvite, createOrganization } from './onboardingController.js';
+import { periodReportControllers } from './periodReportController.js';
 import { requestCode, verifyCode } from './signInController.js';
 
 /** @type {Object<string, import('../services/controllerService.js').Controller>} */
@@ -15,4 +16,5 @@ export const CONTROLLERS = {
   verifyCode,
   ...etaControllers,
   ...importControllers,
+  ...periodReportControllers,
 };

@@ -18,7 +18,7 @@ export const HospitalContact = ({ hospital, children }) => (
     icon={Hospital}
     gap="md"
     title={hospital.name}
-    detail={joinDetails(hospital.address, hospital.contactName, hospital.contactPhone)}
+    detail={[hospital.address, hospital.contactName, hospital.contactPhone].filter(Boolean).join('\n')}
     phone={hospital.contactPhone}
   >
     {children}

@@ -1,4 +1,4 @@
-import { compareByUrgency, isUnfinished } from '@mendward/domain';
+import { compareByUrgency, isUnfinished, UNFINISHED_STATUSES } from '@mendward/domain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Plus from 'lucide-react-native/icons/plus';
 import ScanLine from 'lucide-react-native/icons/scan-line';
@@ -15,7 +15,10 @@ import { useMember } from '../../hooks/useSession';
 export const StaffHomeScreen = ({ navigation }) => {
   const hospital = useRow('hospitals', useMember().hospitalId).row;
   const tickets = useRows('tickets');
-  const faultyCount = useRows('machines').rows.filter((machine) => machine.status === 'faulty').length;
+  const machines = useRows('machines');
+  const faultyCount = machines.isLoading ? '–' : machines.rows.filter((machine) => machine.status === 'faulty').length;
+  const countTickets = (statuses) =>
+    tickets.isLoading ? '–' : tickets.rows.filter((ticket) => statuses.includes(ticket.status)).length;
   const openTickets = tickets.rows.filter(isUnfinished).sort(compareByUrgency);
   const [nextVisit] = [...useRows('visits').rows].sort(compareVisits);
   const resolvedTickets = tickets.rows.filter((ticket) => ticket.status === 'resolved');
@@ -25,12 +28,12 @@ export const StaffHomeScreen = ({ navigation }) => {
     <Stack>
       <Hero
         eyebrow={hospital?.name}
-        value={tickets.isLoading ? '–' : openTickets.length}
+        value={countTickets(UNFINISHED_STATUSES)}
         label={openTickets.length === 1 ? 'open ticket' : 'open tickets'}
         onPress={() => showTickets('open')}
         chips={[
           {
-            label: `${resolvedTickets.length} to confirm`,
+            label: `${countTickets(['resolved'])} to confirm`,
             icon: CircleCheck,
             tone: 'good',
             onPress: () => showTickets('resolved'),
@@ -47,7 +50,7 @@ export const StaffHomeScreen = ({ navigation }) => {
         tiles={STAGE_FILTERS.map(({ value, label, tone, statuses }) => ({
           label,
           tone,
-          value: openTickets.filter((ticket) => statuses.includes(ticket.status)).length,
+          value: countTickets(statuses),
           onPress: () => showTickets(value),
         }))}
       />

@@ -1,0 +1,1 @@
+export const REPEAT_FAULT_WINDOW_DAYS = 30;
