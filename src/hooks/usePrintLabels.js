@@ -12,7 +12,7 @@ export const usePrintLabels = () => {
   return async (machines) => {
     if (machines.length === 0) throw new UserError('Choose at least one machine.');
     if (machines.length > MAX_LABEL_COUNT) throw new UserError(`Print at most ${MAX_LABEL_COUNT} labels at a time.`);
-    const html = renderLabelSheet({ machines, hospitalsById, organization });
+    const html = await renderLabelSheet({ machines, hospitalsById, organization });
     await sharePdf({ html, fileName: 'machine-labels.pdf' });
   };
 };

@@ -6,6 +6,12 @@ import { html, renderPrintDocument } from '../utils/html';
 // Level Q still decodes with a quarter of the code worn off. The standard requires a quiet zone of 4 modules.
 const QR_OPTIONS = { ecc: 'Q', border: 4 };
 
+const LABELS_PER_TASK = 10;
+
+const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve));
+
+const captionCollator = new Intl.Collator(undefined, { numeric: true });
+
 // Two columns of 88 mm fit both A4 and Letter.
 const STYLES = html`<style>
   body {
@@ -77,16 +83,22 @@ const renderLabel = ({ machine, caption }, { name, onCallPhone }) =>
   </div>`;
 
 /**
- * Returns the printable document of `machines`' labels, ordered by hospital and ward. Those are captions outside
+ * Resolves to the printable document of `machines`' labels, ordered by hospital and ward. Those are captions outside
  * the cut line, because a label stays on a machine that moves.
  */
-export const renderLabelSheet = ({ machines, hospitalsById, organization }) => {
+export const renderLabelSheet = async ({ machines, hospitalsById, organization }) => {
   const labels = machines
     .map((machine) => ({
       machine,
       caption: joinDetails(hospitalsById.get(machine.hospitalId)?.name, machine.location),
     }))
-    .sort((first, second) => first.caption.localeCompare(second.caption));
-  const body = labels.map((label) => renderLabel(label, organization));
+    .sort((first, second) => captionCollator.compare(first.caption, second.caption));
+
+  const body = [];
+  for (const label of labels) {
+    // Encoding hundreds of QR codes takes seconds, and must not block the UI for that long.
+    if (body.length % LABELS_PER_TASK === 0) await yieldToEventLoop();
+    body.push(renderLabel(label, organization));
+  }
   return renderPrintDocument({ title: 'Machine labels', head: STYLES, body });
 };
