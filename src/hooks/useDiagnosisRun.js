@@ -12,9 +12,10 @@ export const useDiagnosisRun = (machineId) => {
   return {
     recordResolved: (answers) => sync.send(logDiagnosis, { id, machineId, answers, resolved: true }),
     /** Also adds the diagnosis to the machine's ticket draft. */
-    recordUnresolved: async (diagnosis) => {
-      await sync.send(logDiagnosis, { id, machineId, answers: diagnosis.answers, resolved: false });
-      await draftStore.setState((drafts) => ({ [draftKey]: mergeDiagnosisIntoDraft(drafts[draftKey], diagnosis) }));
+    recordUnresolved: async ({ conclusion, answers }) => {
+      await sync.send(logDiagnosis, { id, machineId, answers, resolved: false });
+      const draft = mergeDiagnosisIntoDraft(draftStore.getState()[draftKey], { machineId, conclusion, answers });
+      await draftStore.setState({ [draftKey]: draft });
     },
   };
 };

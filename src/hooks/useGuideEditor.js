@@ -1,6 +1,7 @@
 import { findGuideIssues, getGuideImageKey, isQuestion, MAX_STEP_COUNT, saveGuide } from '@mendward/domain';
 import { useField } from '@tanstack/react-form';
 import { useState } from 'react';
+import { importAsset, pickAssets } from '../services/media/pickerService';
 import { createId } from '../utils/createId';
 import { useCommandForm } from './useCommandForm';
 import { useMember, useSession } from './useSession';
@@ -39,11 +40,12 @@ const createPayload = (values) => {
 
 /** Returns the state and actions of the form that edits `guide`, or creates one for `modelId` if there is none. */
 export const useGuideEditor = ({ modelId, guide, onSaved }) => {
-  const { orgId } = useMember();
+  const { id: userId, orgId } = useMember();
   const { uploads, draftStore } = useSession();
   const draftKey = `guide:${modelId}`;
   const [isDraftRestored] = useState(() => Boolean(draftStore.getState()[draftKey]));
   const [areIssuesShown, setAreIssuesShown] = useState(false);
+  const [isImportingImage, setIsImportingImage] = useState(false);
   const { form, submit } = useCommandForm({
     definition: saveGuide,
     draftKey,
@@ -58,6 +60,19 @@ export const useGuideEditor = ({ modelId, guide, onSaved }) => {
   const updateStep = ({ id }, fields) =>
     stepsField.handleChange((current) => current.map((step) => (step.id === id ? { ...step, ...fields } : step)));
 
+  const replaceStepImage = (step, imageFields) => {
+    updateStep(step, imageFields);
+    return uploads.discardFiles(getAttachments([step]));
+  };
+
+  const pickStepImage = async (step, source) => {
+    const [asset] = await pickAssets({ source, mediaTypes: ['images'], allowsMultipleSelection: false });
+    if (!asset) return;
+    setIsImportingImage(true);
+    const attachment = await importAsset(userId, asset).finally(() => setIsImportingImage(false));
+    await replaceStepImage(step, { attachment, imageKey: getGuideImageKey(orgId, attachment.id) });
+  };
+
   const validateSteps = () => {
     setAreIssuesShown(issues.length > 0);
     return issues.length === 0;
@@ -67,6 +82,7 @@ export const useGuideEditor = ({ modelId, guide, onSaved }) => {
     steps,
     issues: areIssuesShown ? issues : [],
     isDraftRestored,
+    isImportingImage,
     canAddStep: steps.length < MAX_STEP_COUNT,
     updateStep,
     /** Returns true if the steps are valid. Otherwise it makes `issues` list the reasons. */
@@ -86,10 +102,8 @@ export const useGuideEditor = ({ modelId, guide, onSaved }) => {
         current.find((step) => step.id === id),
         ...current.filter((step) => step.id !== id),
       ]),
-    setStepImage: (step, attachment) => {
-      updateStep(step, attachment ? { attachment, imageKey: getGuideImageKey(orgId, attachment.id) } : NO_IMAGE);
-      return uploads.discardFiles(getAttachments([step]));
-    },
+    pickStepImage,
+    removeStepImage: (step) => replaceStepImage(step, NO_IMAGE),
     submitGuide: async () => {
       if (validateSteps()) await submit();
     },

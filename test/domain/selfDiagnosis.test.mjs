@@ -9,8 +9,8 @@ const ANSWERS = [
   { text: POWER_QUESTION.text, answer: true },
   { text: RESTART_QUESTION.text, answer: false },
 ];
-const DIAGNOSIS = { conclusion: UNRESOLVED_ENDING.text, answers: ANSWERS };
-const SUMMARY = 'A restart did not help.\n• Is it plugged in? Yes\n• Does it work after a restart? No';
+const DIAGNOSIS = { machineId: 'pump', conclusion: UNRESOLVED_ENDING.text, answers: ANSWERS };
+const SUMMARY = 'Troubleshooting result: A restart did not help.';
 
 const createLogPayload = (machine) => ({ id: randomUUID(), machineId: machine.id, answers: ANSWERS, resolved: true });
 
@@ -59,14 +59,18 @@ test('a diagnosis keeps the draft’s text and attachments', () => {
   assert.deepEqual([draft.description, draft.attachments], [`It beeps.\n\n${SUMMARY}`, [{ id: 'photo' }]]);
 });
 
+test('a diagnosis selects its own machine in the draft', () => {
+  assert.equal(mergeDiagnosisIntoDraft({ machineId: 'monitor' }, DIAGNOSIS).machineId, 'pump');
+});
+
 test('a second diagnosis replaces the summary of the first', () => {
   const firstDraft = mergeDiagnosisIntoDraft({ description: 'It beeps.' }, { conclusion: 'Unfinished.', answers: [] });
   assert.equal(mergeDiagnosisIntoDraft(firstDraft, DIAGNOSIS).description, `It beeps.\n\n${SUMMARY}`);
 });
 
-test('summary lines that exceed the description’s limit are left out', () => {
+test('a summary that would exceed the description’s limit is left out', () => {
   const description = 'x'.repeat(MAX_NOTE_LENGTH - 30);
   const draft = mergeDiagnosisIntoDraft({ description }, DIAGNOSIS);
-  assert.equal(draft.description, `${description}\n\n${UNRESOLVED_ENDING.text}`);
+  assert.equal(draft.description, description);
   assert.deepEqual(draft.diagnosisAnswers, ANSWERS);
 });

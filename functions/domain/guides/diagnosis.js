@@ -15,29 +15,21 @@ export const traverseGuide = (steps, choices) => {
   return { step, answers };
 };
 
-const formatSummary = ({ conclusion, answers }, maxLength) => {
-  const answerLines = answers.map(({ text, answer }) => `• ${text} ${answer ? 'Yes' : 'No'}`);
-  const lines = [conclusion, ...answerLines];
-  while (lines.length > 0 && lines.join('\n').length > maxLength) lines.pop();
-  return lines.join('\n');
-};
-
-const PARAGRAPH_SEPARATOR = '\n\n';
-
 /**
- * Returns a ticket draft with an unresolved diagnosis added after the user's own text. Lines that would exceed the
- * description's limit are left out; `diagnosisAnswers` is always complete. `diagnosisSummary` records the added
- * text, so that a later run replaces it.
- * @param {{ conclusion: string, answers: object[] }} diagnosis
+ * Returns a ticket draft with an unresolved diagnosis added. Its conclusion follows the user's own text, unless
+ * that would exceed the description's limit. `diagnosisSummary` records the added text, so a later run replaces it.
+ * @param {{ machineId: string, conclusion: string, answers: object[] }} diagnosis
  */
-export const mergeDiagnosisIntoDraft = (draft, diagnosis) => {
+export const mergeDiagnosisIntoDraft = (draft, { machineId, conclusion, answers }) => {
   const { description = '', diagnosisSummary: previousSummary = '' } = draft ?? {};
   const userText = description.replace(previousSummary, '').trim();
-  const summary = formatSummary(diagnosis, MAX_NOTE_LENGTH - userText.length - PARAGRAPH_SEPARATOR.length);
+  const summary = `Troubleshooting result: ${conclusion}`;
+  const mergedText = `${userText}\n\n${summary}`.trim();
   return {
     ...draft,
-    description: [userText, summary].filter(Boolean).join(PARAGRAPH_SEPARATOR),
-    diagnosisAnswers: diagnosis.answers,
+    machineId,
+    description: mergedText.length <= MAX_NOTE_LENGTH ? mergedText : userText,
+    diagnosisAnswers: answers,
     diagnosisSummary: summary,
   };
 };

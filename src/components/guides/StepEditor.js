@@ -57,9 +57,7 @@ export const StepEditor = ({ editor, index, isExpanded, onToggle }) => {
       {getBranches(step).map((branch) => (
         <BranchField key={branch} editor={editor} step={step} branch={branch} error={getError(branch)} />
       ))}
-      {step.endResolved !== false && (
-        <StepImageField imageKey={step.imageKey} onChange={(attachment) => editor.setStepImage(step, attachment)} />
-      )}
+      {step.endResolved !== false && <StepImageField editor={editor} step={step} />}
       <Row isWrapping>
         {editor.steps.length > 1 && (
           <Button variant="link" label="Remove step" onPress={() => editor.removeStep(step)} />

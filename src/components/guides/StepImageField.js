@@ -1,22 +1,24 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import X from 'lucide-react-native/icons/x';
-import { useAddMedia } from '../../hooks/useAttachments';
+import { useAction } from '../../hooks/useAction';
 import { Chip, FieldFrame, Row } from '../common';
 import { StepImage } from './StepImage';
 
-/** Calls `onChange` with the picked attachment, or with null when the picture is removed. */
-export const StepImageField = ({ imageKey, onChange }) => {
-  const { run, isRunning, errorMessage } = useAddMedia([], ([attachment]) => onChange(attachment));
-  const pickImage = (source) => run({ source, mediaTypes: ['images'], allowsMultipleSelection: false });
+export const StepImageField = ({ editor, step }) => {
+  const pickImage = useAction((source) => editor.pickStepImage(step, source));
+  const chipProps = { role: 'button', disabled: editor.isImportingImage };
+  const hint = editor.isImportingImage ? 'Adding…' : 'Every hospital sees it. Keep patients out of it.';
 
   return (
-    <FieldFrame label="Picture (optional)" error={errorMessage} hint="Every hospital sees it. Keep patients out of it.">
-      {imageKey && <StepImage key={imageKey} imageKey={imageKey} />}
+    <FieldFrame label="Picture (optional)" error={pickImage.errorMessage} hint={hint}>
+      {step.imageKey && <StepImage key={step.imageKey} imageKey={step.imageKey} />}
       <Row isWrapping>
-        <Chip role="button" icon={Camera} label="Take photo" disabled={isRunning} onPress={() => pickImage('camera')} />
-        <Chip role="button" icon={Images} label="Library" disabled={isRunning} onPress={() => pickImage('library')} />
-        {imageKey && <Chip role="button" icon={X} label="Remove picture" onPress={() => onChange(null)} />}
+        <Chip icon={Camera} label="Take photo" onPress={() => pickImage.run('camera')} {...chipProps} />
+        <Chip icon={Images} label="Library" onPress={() => pickImage.run('library')} {...chipProps} />
+        {step.imageKey && (
+          <Chip icon={X} label="Remove picture" onPress={() => editor.removeStepImage(step)} {...chipProps} />
+        )}
       </Row>
     </FieldFrame>
   );

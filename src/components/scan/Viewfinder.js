@@ -42,7 +42,7 @@ export const Viewfinder = ({ isActive, onScan, onError }) => {
         </View>
       </View>
       <AppText tone="textSecondary" isCentered>
-        Point at the Mendward label, or at the maker’s barcode.
+        Point at the label or the maker’s barcode.
       </AppText>
     </Stack>
   );

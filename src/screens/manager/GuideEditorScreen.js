@@ -19,7 +19,7 @@ import { useGuide } from '../../hooks/useGuide';
 import { useGuideEditor } from '../../hooks/useGuideEditor';
 import { useSendCommand } from '../../hooks/useSession';
 
-const TITLE = 'Troubleshooting guide';
+const TITLE = 'Self-diagnosis guide';
 
 const GuideForm = ({ model, guide, onClose }) => {
   const sendCommand = useSendCommand();
@@ -46,7 +46,7 @@ const GuideForm = ({ model, guide, onClose }) => {
           label="Preview"
           onPress={() => setIsPreviewOpen(editor.validateSteps())}
         />
-        <Button label="Save guide" isFlexible onPress={editor.submitGuide} />
+        <Button label="Save guide" isFlexible disabled={editor.isImportingImage} onPress={editor.submitGuide} />
       </Row>
     </>
   );

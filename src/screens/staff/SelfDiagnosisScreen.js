@@ -7,7 +7,7 @@ import { useDiagnosisRun } from '../../hooks/useDiagnosisRun';
 import { useGuide } from '../../hooks/useGuide';
 
 const TITLE = 'Troubleshoot';
-const SKIPPED_CONCLUSION = 'Troubleshooting was started but not finished.';
+const SKIPPED_CONCLUSION = 'The checks were started but not finished.';
 
 const DiagnosisRun = ({ machine, guide, navigation }) => {
   // A run keeps the steps that it started with, even if a manager edits the guide meanwhile.
