@@ -3,9 +3,10 @@ import { control, layerGroup, map as createMap } from 'leaflet';
 import pLimit from 'p-limit';
 import { leafletLayer } from 'protomaps-leaflet';
 import { connectToApp, sendMessage } from './bridge';
+import { measureLayout } from './labelPlacement';
 import { drawPins } from './pins';
 import { createLabelRules, createPaintRules } from './tileStyle';
-import { chooseViewport, streetPack, worldPack } from './viewport';
+import { chooseViewport, streetPack, unwrapPosition, worldPack } from './viewport';
 import 'leaflet/dist/leaflet.css';
 import './page.css';
 
@@ -14,7 +15,14 @@ const STREET_ATTRIBUTION = '© OpenStreetMap contributors';
 // Leaves room for a pin's label, and for the attribution below it.
 const FIT_OPTIONS = { paddingTopLeft: [28, 48], paddingBottomRight: [28, 62], animate: false };
 
-const map = createMap('map', { center: [0, 0], zoom: 0, zoomControl: false, keyboard: false, fadeAnimation: false });
+const map = createMap('map', {
+  center: [0, 0],
+  zoom: 0,
+  zoomControl: false,
+  keyboard: false,
+  fadeAnimation: false,
+  trackResize: false,
+});
 map.attributionControl.setPrefix(false);
 const tileGroup = layerGroup().addTo(map);
 const runExclusive = pLimit(1);
@@ -47,27 +55,34 @@ const updateTileLayers = async (showsStreets, colors) => {
   layers.forEach((layer) => tileGroup.addLayer(layer));
 };
 
+const redrawLabels = (layer) => {
+  layer.clearLayout();
+  layer.rerenderTiles();
+};
+
 const drawScene = async (scene) => {
+  map.invalidateSize({ pan: false });
+  // A frame that is hidden or not laid out yet has no size to fit. The resize observer draws the scene later.
+  if (!scene || map.getSize().x === 0 || map.getSize().y === 0) return;
+
   const { colors, usesMiles } = scene;
   for (const [name, color] of Object.entries(colors)) document.body.style.setProperty(`--${name}`, color);
-
   const { showsStreets, bounds, maxZoom } = await chooseViewport(scene);
-  // A hidden frame has no size to fit; its "resize" event draws the scene again.
-  if (map.getSize().x === 0 || map.getSize().y === 0) return;
   map.fitBounds(bounds, { ...FIT_OPTIONS, maxZoom });
   drawPins(map, scene);
   scaleControl ??= control.scale({ metric: !usesMiles, imperial: usesMiles, maxWidth: 70 }).addTo(map);
   await updateTileLayers(showsStreets, colors);
+  if (measureLayout(map)) tileGroup.eachLayer(redrawLabels);
 };
 
-const redraw = () =>
-  runExclusive(drawScene, currentScene).catch((error) => sendMessage({ type: 'error', description: String(error) }));
+const sendError = (error) => sendMessage({ type: 'error', description: String(error) });
 
-window.addEventListener('resize', () => {
-  map.invalidateSize();
-  if (currentScene) redraw();
-});
+const redraw = () => runExclusive(drawScene, currentScene).catch(sendError);
+
+window.addEventListener('error', (event) => sendError(event.message));
+window.addEventListener('unhandledrejection', (event) => sendError(event.reason));
+new ResizeObserver(redraw).observe(map.getContainer());
 connectToApp((scene) => {
-  currentScene = scene;
+  currentScene = { ...scene, technician: scene.technician && unwrapPosition(scene.technician, scene.hospital) };
   redraw();
 });

@@ -13,19 +13,24 @@ body,
     sans-serif;
 }
 
-#map .leaflet-control-attribution,
-#map .leaflet-control-scale-line {
-  background: var(--surface);
-  color: var(--label);
-  text-shadow: none;
-}
-
 #map .leaflet-control-attribution {
   padding: 1px 12px 1px 6px;
   border-top-left-radius: 8px;
+  background: var(--surface);
+  color: var(--label);
+}
+
+#map .leaflet-control-scale-line {
+  border-color: var(--label);
+  border-width: 0 0 2px;
+  padding-inline: 0;
+  background: none;
+  color: var(--label);
+  text-shadow: 0 0 3px var(--land);
 }
 
 #map .leaflet-control-scale {
+  min-width: 48px;
   margin: 0 0 8px 10px;
 }
 

@@ -9,11 +9,22 @@ import {
   LineLabelSymbolizer,
   LineSymbolizer,
   OffsetTextSymbolizer,
+  Padding,
   PolygonSymbolizer,
+  TextPlacements,
 } from 'protomaps-leaflet';
+import { placeAtCoveringPin, placeFirstVisible } from './labelPlacement';
 
 const PARK_KINDS = ['park', 'national_park', 'nature_reserve', 'forest', 'wood', 'golf_course', 'cemetery'];
 const CITY_POPULATION = 200_000;
+const PIN_LABEL_GAP = 17;
+const DOT_LABEL_GAP = 5;
+const LABEL_SIDES = [
+  { placement: TextPlacements.E, x: 1, y: 0 },
+  { placement: TextPlacements.W, x: -1, y: 0 },
+  { placement: TextPlacements.N, x: 0, y: -1 },
+  { placement: TextPlacements.S, x: 0, y: 1 },
+];
 
 const getFont = (weight, size) => `${weight} ${size}px system-ui, sans-serif`;
 
@@ -50,11 +61,30 @@ export const createPaintRules = (colors) => [
   },
 ];
 
+const createTownSymbolizer = (text) => {
+  const font = (zoom, feature) => (feature.props.population >= CITY_POPULATION ? getFont(700, 13) : text.font);
+  const createName = ({ placement, x, y }, gap) =>
+    new OffsetTextSymbolizer({ ...text, font, offsetX: x * gap, offsetY: y * gap, placements: [placement] });
+  const dot = new CircleSymbolizer({ radius: 2, fill: text.fill });
+  return placeFirstVisible(
+    ...LABEL_SIDES.map((side) => placeAtCoveringPin(createName(side, PIN_LABEL_GAP))),
+    ...LABEL_SIDES.map((side) => new Padding(4, new GroupSymbolizer([dot, createName(side, DOT_LABEL_GAP)]))),
+  );
+};
+
 /** Earlier rules win where labels collide. */
 export const createLabelRules = (colors) => {
-  const text = { labelProps: ['name'], fill: colors.label, stroke: colors.land, width: 2, font: getFont(400, 12) };
-  const roadLabel = new LineLabelSymbolizer({ ...text, width: 3, position: LineLabelPlacement.Center });
-  const getTownFont = (zoom, feature) => (feature.props.population >= CITY_POPULATION ? getFont(700, 13) : text.font);
+  const text = {
+    labelProps: ['name'],
+    fill: colors.label,
+    stroke: colors.land,
+    width: 2,
+    font: getFont(400, 12),
+    maxLineChars: 30,
+  };
+  const roadLabel = placeFirstVisible(
+    new LineLabelSymbolizer({ ...text, width: 3, position: LineLabelPlacement.Center, repeatDistance: 100 }),
+  );
 
   return [
     {
@@ -62,10 +92,7 @@ export const createLabelRules = (colors) => {
       maxzoom: 11,
       filter: createKindFilter(['locality']),
       sort: (first, second) => (second.population ?? 0) - (first.population ?? 0),
-      symbolizer: new GroupSymbolizer([
-        new CircleSymbolizer({ radius: 2, fill: colors.label }),
-        new OffsetTextSymbolizer({ ...text, font: getTownFont, offsetX: 4, offsetY: 2 }),
-      ]),
+      symbolizer: createTownSymbolizer(text),
     },
     { dataLayer: 'roads', minzoom: 12, filter: createKindFilter(['highway', 'major_road']), symbolizer: roadLabel },
     {
@@ -73,7 +100,7 @@ export const createLabelRules = (colors) => {
       minzoom: 12,
       filter: createKindFilter(['locality', 'macrohood', 'neighbourhood']),
       sort: (first, second) => first.min_zoom - second.min_zoom,
-      symbolizer: new CenteredTextSymbolizer({ ...text, font: getFont(700, 12) }),
+      symbolizer: placeFirstVisible(new Padding(3, new CenteredTextSymbolizer({ ...text, font: getFont(700, 12) }))),
     },
     { dataLayer: 'roads', minzoom: 15, filter: createKindFilter(['minor_road']), symbolizer: roadLabel },
   ];

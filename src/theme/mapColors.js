@@ -11,12 +11,12 @@ const LIGHT_TERRAIN = {
 
 const DARK_TERRAIN = {
   water: '#0a1a2f',
-  land: '#232d3d',
-  park: '#1f3a36',
+  land: '#293446',
+  park: '#24433d',
   campus: '#402f3b',
-  building: '#2c3748',
-  minorRoad: '#364357',
-  majorRoad: '#516179',
+  building: '#323e52',
+  minorRoad: '#3e4c62',
+  majorRoad: '#566780',
   highway: '#8f7745',
 };
 
