@@ -4,7 +4,9 @@ import { createPersistedStore } from '../store/createPersistedStore';
 import { startAlerts } from './alertService';
 import { watchConnectivity } from './connectivityService';
 import { startLocationSharing } from './location/locationService';
+import { startDownloads } from './media/downloadService';
 import { startUploads } from './media/uploadService';
+import { preloadScanner } from './scannerService';
 import { startSync } from './sync/syncService';
 
 /** Starts everything that runs for one member with one level of access. `end` stops it and erases the cache. */
@@ -12,9 +14,11 @@ export const startSession = async (member, services) => {
   const draftStore = createPersistedStore(services.storage, getUserKey(member.id, 'drafts'), {});
   const [sync] = await Promise.all([startSync(member, services), draftStore.persist.rehydrate()]);
   const uploads = await startUploads(member, sync, services);
+  const downloads = startDownloads(member, sync, services);
   const alerts = startAlerts(member, sync, services);
   const location = startLocationSharing(member, sync, services);
   const connectivity = watchConnectivity(sync);
+  preloadScanner(member, sync);
 
   return {
     accessKey: getAccessKey(member),
@@ -23,6 +27,6 @@ export const startSession = async (member, services) => {
     alerts,
     location,
     draftStore,
-    end: () => Promise.all([connectivity, location, alerts, uploads, sync].map((service) => service.stop())),
+    end: () => Promise.all([connectivity, location, alerts, downloads, uploads, sync].map((service) => service.stop())),
   };
 };
