@@ -39,7 +39,7 @@ const getNextStep = ({ id: ticketId, status, version }, reportFields) =>
 
 /** Founds a company on `services`, and returns helpers that change it only through the real commands and callables. */
 export const createCompanyDriver = async (services, { name, timeZone, admin: adminDetails }) => {
-  const { database, auth, clock } = services;
+  const { auth, clock } = services;
 
   const call = (user, functionName, data) =>
     runController(
@@ -83,9 +83,9 @@ export const createCompanyDriver = async (services, { name, timeZone, admin: adm
 
   const addRow = async (collection, definition, { id = randomUUID(), ...fields }) => {
     await send(admin, definition, { id, ...fields });
-    return database.getRow(collection, id);
+    return services.database.getRow(collection, id);
   };
-  const getTicket = (ticket) => database.getRow('tickets', ticket.id);
+  const getTicket = (ticket) => services.database.getRow('tickets', ticket.id);
 
   return {
     services,
@@ -98,7 +98,7 @@ export const createCompanyDriver = async (services, { name, timeZone, admin: adm
     addRow,
     getTicket,
     findRows: (collection, ...filters) =>
-      database.findRows({ collection, where: [['orgId', '==', admin.orgId], ...filters] }),
+      services.database.findRows({ collection, where: [['orgId', '==', admin.orgId], ...filters] }),
     addHospital: (fields) => addRow('hospitals', saveHospital, fields),
     addModel: (fields) => addRow('machineModels', saveModel, fields),
     addMachine: (fields) => addRow('machines', saveMachine, fields),

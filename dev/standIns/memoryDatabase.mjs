@@ -1,6 +1,7 @@
 import { matchesFilters } from '@mendward/domain';
 import pLimit from 'p-limit';
 import { addAmounts } from '../../functions/src/services/unitOfWork.js';
+import { assertIndexed } from './indexCheck.mjs';
 
 const compareValues = (first, second) => Number(first > second) - Number(first < second);
 
@@ -9,6 +10,8 @@ const createComparator =
   (first, second) =>
     (direction === 'desc' ? -1 : 1) *
     (compareValues(first[field], second[field]) || compareValues(first.id, second.id));
+
+const pickFields = (row, fields) => Object.fromEntries(Object.entries(row).filter(([field]) => fields.includes(field)));
 
 const assertStorable = (value, fieldPath) => {
   if (value === undefined) throw new Error(`Firestore rejects undefined: field=${fieldPath}`);
@@ -24,7 +27,9 @@ export const createMemoryDatabase = () => {
   const getCollection = (name) => collections.get(name) ?? collections.set(name, new Map()).get(name);
   const readRow = (collection, id) => getCollection(collection).get(id) ?? null;
 
-  const selectRows = ({ collection, id, ticketId, where, orderBy, limit, after }) => {
+  const selectRows = (query) => {
+    assertIndexed(query);
+    const { collection, id, ticketId, where, orderBy, limit, after } = query;
     if (id) return [readRow(collection, id)].filter(Boolean);
     const compareRows = createComparator(orderBy);
     return [...getCollection(collection).values()]
@@ -41,7 +46,7 @@ export const createMemoryDatabase = () => {
   const reader = {
     getRow: async (collection, id) => readRow(collection, id),
     getRows: async (keys) => keys.map(({ collection, id }) => readRow(collection, id)),
-    findRows: async (query) => selectRows(query),
+    findRows: async (query) => selectRows(query).map((row) => (query.select ? pickFields(row, query.select) : row)),
   };
 
   const runTransaction = async (callback) => {

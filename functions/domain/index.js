@@ -14,6 +14,7 @@ export * from './jobs/index.js';
 export * from './labels/index.js';
 export * from './notifications/index.js';
 export * from './organizations/index.js';
+export * from './periodReports/index.js';
 export * from './team/index.js';
 export * from './tickets/index.js';
 export * from './visits/index.js';

@@ -1,5 +1,5 @@
 import { addToTicket, createTicket, createUnlistedTicket, isUnfinished } from '@mendward/domain';
-import { useMemo } from 'react';
+import { useLayoutEffect, useMemo } from 'react';
 import { createId } from '../utils/createId';
 import { useCommandForm, useFieldValue } from './useCommandForm';
 import { useHospitalRows, useRows, useRowsById } from './useRows';
@@ -51,11 +51,27 @@ export const useTicketForm = (initialMachineId, onSent) => {
     onSent,
   });
 
+  // A restored draft may name another machine, but the one that was scanned or opened must win.
+  useLayoutEffect(() => {
+    if (initialMachineId && form.getFieldValue('machineId') !== initialMachineId)
+      form.setFieldValue('machineId', initialMachineId);
+  }, [form, initialMachineId]);
+
   const machineId = useFieldValue(form, 'machineId');
   const isSameFault = useFieldValue(form, 'isSameFault');
   const hospitalMachines = useHospitalRows('machines', useFieldValue(form, 'hospitalId'));
   const machineRows = useMemo(() => hospitalMachines.rows.filter(isInService), [hospitalMachines.rows]);
   const openTicket = findOpenTicket(machineId);
+
+  // A self-diagnosis picks up the chosen machine's draft. An earlier draft there is kept unless this one has content.
+  const moveDraftToMachine = () => {
+    const { values } = form.state;
+    const hasContent = values.description !== '' || values.attachments.length > 0;
+    return draftStore.setState({
+      [getDraftKey(initialMachineId)]: undefined,
+      ...(hasContent && { [getDraftKey(machineId)]: values }),
+    });
+  };
 
   return {
     form,
@@ -65,8 +81,6 @@ export const useTicketForm = (initialMachineId, onSent) => {
     openTicket,
     isUnlisted: machineId === UNLISTED_MACHINE_ID,
     isAddition: Boolean(openTicket) && isSameFault,
-    /** Files the draft under the chosen machine, where a self-diagnosis picks it up. */
-    moveDraftToMachine: () =>
-      draftStore.setState({ [getDraftKey(initialMachineId)]: undefined, [getDraftKey(machineId)]: form.state.values }),
+    moveDraftToMachine,
   };
 };

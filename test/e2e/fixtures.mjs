@@ -1,13 +1,12 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { openDevice } from '../support/device.mjs';
-import { emulatorServices } from '../support/emulatorServices.mjs';
-import { createTestCompany } from '../support/testCompany.mjs';
+import { createEmulatorCompany } from '../support/emulatorServices.mjs';
 
 export { expect };
 
 export const test = baseTest.extend({
   /** A new company on the emulators. */
-  company: async ({}, provide) => provide(await createTestCompany(emulatorServices)),
+  company: async ({}, provide) => provide(await createEmulatorCompany()),
 
   /** `openApp(person?)` opens a device. The test fails if one logs an error or makes a request beyond loopback. */
   openApp: async ({ browser }, provide, testInfo) => {

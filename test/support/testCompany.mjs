@@ -1,7 +1,12 @@
+import { saveContract } from '@mendward/domain';
 import { createCompanyDriver } from '../../dev/demo/companyDriver.mjs';
 import { createMemoryServices } from '../../dev/standIns/memoryServices.mjs';
+import { SCHEDULED_JOBS } from '../../functions/src/cron/index.js';
 
+/** 09:00 on 1 March 2027 in Los Angeles. */
 export const START_TIME = Date.UTC(2027, 2, 1, 17);
+
+const CONTRACT_TERMS = { type: 'AMC', startDate: '2027-04-01', endDate: '2028-03-31', visitsPerYear: 4 };
 
 /**
  * Creates a small company: two hospitals in different regions, a machine and a nurse at each, two technicians in
@@ -36,6 +41,15 @@ export const createTestCompany = async (
     getMachine: () => services.database.getRow('machines', machine.id),
     getNotificationTitles: async (member) =>
       (await driver.findRows('notifications', ['userId', '==', member.id])).map(({ title }) => title).sort(),
+    addContract: (fields) =>
+      driver.addRow('contracts', saveContract, {
+        ...CONTRACT_TERMS,
+        hospitalId: hospital.id,
+        machineIds: [machine.id],
+        ...fields,
+      }),
+    getContractVisits: ({ id }) => driver.findRows('visits', ['contractId', '==', id], ['isArchived', '==', false]),
+    runJob: (name) => SCHEDULED_JOBS[name].run(services),
     advanceClock: (durationMs) => {
       services.clock.time += durationMs;
     },

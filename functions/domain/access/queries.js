@@ -7,6 +7,7 @@
  * @property {Array<[string, string, *]>} [where] Filters as `[field, operator, value]`.
  * @property {[string, 'asc'|'desc']} [orderBy]
  * @property {number} [limit]
+ * @property {string[]} [select] The only fields to read. Server queries only.
  * @property {boolean} [isIncremental] Fetch once, then only rows with a later `updatedAt`. Rows must never leave it.
  */
 
@@ -56,8 +57,8 @@ export const getServiceHistoryQuery = (member, machineId) => ({
 });
 
 /** Returns the query for the tickets that match `filters`, newest first. */
-export const getTicketHistoryQuery = (member, filters) => ({
-  collection: 'tickets',
-  where: [...getScopeFilters(member), ...filters],
-  orderBy: ['createdAt', 'desc'],
-});
+export const getTicketHistoryQuery = (member, filters) => {
+  // Firestore orders by the field of a range filter first.
+  const [orderField] = filters.find(([, operator]) => ['>=', '<='].includes(operator)) ?? ['createdAt'];
+  return { collection: 'tickets', where: [...getScopeFilters(member), ...filters], orderBy: [orderField, 'desc'] };
+};

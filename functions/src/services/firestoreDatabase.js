@@ -12,9 +12,10 @@ import { FieldPath, FieldValue } from 'firebase-admin/firestore';
  * @typedef {Reader & { runTransaction: (callback: (transaction: Transaction) => Promise<*>) => Promise<*> }} Database
  */
 
-const buildQuery = (firestore, { collection, ticketId, where = [], orderBy, limit, after }) => {
+const buildQuery = (firestore, { collection, ticketId, where = [], orderBy, limit, after, select }) => {
   let query = firestore.collection(getCollectionPath(collection, ticketId));
   for (const filter of where) query = query.where(...filter);
+  if (select) query = query.select(...select);
   if (orderBy) query = query.orderBy(...orderBy);
   if (after) {
     const cursor = orderBy ? [after[orderBy[0]], after.id] : [after.id];

@@ -7,11 +7,11 @@ export const OutboxEntryCard = ({ entry, onRetry, onDismiss }) => {
   const { command, refusal } = entry;
   const definition = getCommandDefinition(command.type);
   const ticket = useRows('tickets').rows.find(({ id }) => id === command.payload.ticketId);
-  const userText = definition.getUserText?.(command.payload);
+  const userText = definition?.getUserText?.(command.payload);
 
   return (
     <RowCard
-      title={definition.label}
+      title={definition?.label ?? 'Change'}
       detail={joinDetails(ticket?.machine.name, formatDateTime(command.at))}
       tone={refusal && 'danger'}
       pills={[!refusal && { label: 'Waiting to send', tone: 'warning' }]}
@@ -21,7 +21,7 @@ export const OutboxEntryCard = ({ entry, onRetry, onDismiss }) => {
         <>
           <ErrorText>{refusal.message}</ErrorText>
           <Row>
-            <Button variant="secondary" label="Retry" isFlexible onPress={() => onRetry(entry)} />
+            {definition && <Button variant="secondary" label="Retry" isFlexible onPress={() => onRetry(entry)} />}
             {userText ? (
               <ConfirmButton
                 label="Dismiss"

@@ -1,6 +1,7 @@
 import { useNow } from '../../hooks/useNow';
 import { useTicketDetails } from '../../hooks/useTicketDetails';
 import { AppText, Card, Columns, Page, PillRow, Section, Stack } from '../common';
+import { JobRecordButton } from '../reports/RecordButtons';
 import { ReportCard } from '../reports/ReportCard';
 import { CommentForm } from './CommentForm';
 import { ProblemCard } from './ProblemCard';
@@ -30,6 +31,7 @@ export const TicketPage = ({ ticket, headline, canComment = true, moreActions, b
           {reports.map((report) => (
             <ReportCard key={report.id} report={report} attachments={getAttachments(report.id)} />
           ))}
+          <JobRecordButton ticket={ticket} reports={reports} attachments={attachments} />
         </Section>
       )}
       <Section title="The problem">

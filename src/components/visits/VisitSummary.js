@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMember } from '../../hooks/useSession';
 import { formatDate, formatDateTime, formatTime } from '../../utils/format';
 import { AppText, Button, Card, DetailList, Notice, PillRow, Stack } from '../common';
+import { VisitRecordButton } from '../reports/RecordButtons';
 import { SignatureImage } from '../reports/SignatureImage';
 import { HospitalContact } from '../tickets/TicketContacts';
 import { RescheduleAnswerButtons } from './VisitPlanning';
@@ -43,6 +44,7 @@ export const VisitSummary = ({ visit }) => {
             onPress={() => navigation.navigate('Reschedule', { id: visit.id })}
           />
         )}
+        <VisitRecordButton visit={visit} />
       </Card>
       {member.role !== 'staff' && <HospitalContact hospital={visit.hospital} />}
     </Stack>
