@@ -20,18 +20,18 @@ const exitWithError = (message) => {
 
 const createFileFailure = ({ line = 1, message }) => ({ rows: [], problems: [{ line, message }] });
 
-const getAddedRows = (kind, { entries, referenceWrites }) => {
-  const referencesById = new Map(referenceWrites.map(({ id, fields }) => [id, fields]));
-  return entries
+const getAddedRows = (kind, { entries }) =>
+  entries
     .filter(({ action }) => action === 'add')
-    .map(({ values: { id, hospitalId, modelId, ...values } }) => {
-      const row = { ...DEFAULT_VALUES[kind], ...values };
-      if (kind === 'hospitals') return row;
-      // A hospital or model is stored once, with the spelling of the first row that names it.
-      const { manufacturer, modelName } = referencesById.get(modelId);
-      return { ...row, hospital: referencesById.get(hospitalId).name, manufacturer, modelName };
-    });
-};
+    .map(({ values: { id, hospitalId, modelId, ...values } }) => ({ ...DEFAULT_VALUES[kind], ...values }));
+
+const getHeaderProblems = (kind, [table, ...otherTables], mapping) =>
+  [
+    otherTables.length > 0 && `Only the sheet “${table.name}” was checked.`,
+    kind === 'machines' && mapping.serial === undefined && 'No column found for “Serial number”.',
+  ]
+    .filter(Boolean)
+    .map((message) => ({ line: table.header.line, message }));
 
 const checkFile = async (kind, bytes, requestedDateOrder) => {
   const { tables, refusal } = await readTables(kind, bytes);
@@ -47,13 +47,10 @@ const checkFile = async (kind, bytes, requestedDateOrder) => {
 
   const dateOrder = requestedDateOrder ?? inferTableDateOrder(kind, table, mapping).dateOrder;
   const plan = planImport(kind, parseRecords(kind, table, { mapping, dateOrder }), EMPTY_COMPANY);
-  const problems = plan.entries.flatMap(({ line, errors, warnings }) =>
+  const rowProblems = plan.entries.flatMap(({ line, errors, warnings }) =>
     [...errors, ...warnings].map((message) => ({ line, message })),
   );
-  if (tables.length > 1) {
-    problems.unshift({ line: table.header.line, message: `Only the sheet “${table.name}” was checked.` });
-  }
-  return { rows: getAddedRows(kind, plan), problems };
+  return { rows: getAddedRows(kind, plan), problems: [...getHeaderProblems(kind, tables, mapping), ...rowProblems] };
 };
 
 const [kind, filePath, dateFlag] = process.argv.slice(2);

@@ -5,7 +5,7 @@ const AXES = {
   lng: { maxDegrees: 180, hemispheres: ['E', 'W'] },
 };
 
-const NUMBER = String.raw`(\d+(?:[.,]\d+)?)`;
+const NUMBER = String.raw`(\d+(?:[.,]\d+)?(?:E[+-]\d+)?)`;
 const SIGNED_NUMBER = String.raw`(-?\d+(?:\.\d+)?)`;
 const COORDINATE_PATTERN = new RegExp(
   `^([NSEW+-])? ?${NUMBER}(?: ?°(?: ?${NUMBER} ?'(?: ?${NUMBER} ?")?)?)? ?([NSEW])?$`,
@@ -26,6 +26,7 @@ const normalizeSymbols = (text) =>
     .replace(/[º˚]/g, '°')
     .replace(/[′’]/g, "'")
     .replace(/[″”]|''/g, '"')
+    .normalize('NFKC')
     .replace(/\s+/g, ' ')
     .trim()
     .toUpperCase();

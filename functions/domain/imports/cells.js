@@ -30,6 +30,9 @@ export const getCellText = (cell = '') =>
     .replace(/^="([^"]*)"$/, '$1')
     .replace(/^'(?=['=+\-@\d])/, '');
 
+/** Returns the cells that are not blank, trimmed. */
+export const getFilledCells = (cells) => cells.map((cell) => cell.trim()).filter(Boolean);
+
 /** True for text such as "N/A" that stands for an empty cell in any optional column. */
 export const isPlaceholder = (text) => PLACEHOLDER_PATTERN.test(text);
 

@@ -1,5 +1,5 @@
 import { parsePosition } from '../hospitals/position.js';
-import { getCellText, isPlaceholder } from './cells.js';
+import { getCellText, getFilledCells, isPlaceholder } from './cells.js';
 import { inferDateOrder } from './dates.js';
 import { getHeaderKey } from './headerAliases.js';
 import { IMPORT_FIELDS } from './importFields.js';
@@ -7,7 +7,8 @@ import { HEADER_SEARCH_ROW_COUNT } from './limits.js';
 
 /**
  * @typedef {{ line: number, cells: string[] }} FileRow A non-empty row. `line` is its row number in a spreadsheet.
- * @typedef {{ header: FileRow, rows: FileRow[] }} Table
+ * @typedef {{ name: string, fileRows: FileRow[] }} Sheet
+ * @typedef {Sheet & { header: FileRow, rows: FileRow[] }} Table
  * @typedef {Object<string, number>} ColumnMapping Column indexes by field name.
  */
 
@@ -31,19 +32,33 @@ const matchHeaders = (kind, headers) => {
 export const countKnownHeaders = (kind, cells) => Object.keys(matchHeaders(kind, cells)).length;
 
 /**
- * Splits `fileRows` at the header: the leading row with the most recognized headers. A row that fills less than
+ * Splits `sheet` into the header at `headerIndex` and the rows under it. With -1, the header is blank and on line 0.
+ * @returns {Table}
+ */
+export const splitAtHeader = ({ name, fileRows }, headerIndex) => {
+  const columnCount = fileRows.reduce((maxCount, { cells }) => Math.max(maxCount, cells.length), 0);
+  const header = fileRows[headerIndex] ?? { line: 0, cells: Array(columnCount).fill('') };
+  return { name, fileRows, header, rows: fileRows.slice(headerIndex + 1) };
+};
+
+/**
+ * Splits `sheet` at its header: the leading row with the most recognized headers. A row that fills less than
  * half as many cells as the fullest one is a title.
  * @returns {Table}
  */
-export const findTable = (kind, fileRows) => {
-  const leadingRows = fileRows.slice(0, HEADER_SEARCH_ROW_COUNT);
-  const cellCounts = leadingRows.map(({ cells }) => cells.filter((cell) => cell.trim()).length);
+export const findTable = (kind, sheet) => {
+  const leadingRows = sheet.fileRows.slice(0, HEADER_SEARCH_ROW_COUNT);
+  const cellCounts = leadingRows.map(({ cells }) => getFilledCells(cells).length);
   const minCellCount = Math.max(...cellCounts) / 2;
   const scores = leadingRows.map(({ cells }, index) =>
     cellCounts[index] < minCellCount ? -1 : countKnownHeaders(kind, cells),
   );
-  const headerIndex = scores.indexOf(Math.max(...scores));
-  return { header: fileRows[headerIndex], rows: fileRows.slice(headerIndex + 1) };
+  // One match is weak evidence, because a data row may contain the word "Hospital".
+  const maxScore = Math.max(...scores);
+  const bestIndex = scores.indexOf(maxScore);
+  const fullestIndex = cellCounts.indexOf(Math.max(...cellCounts));
+  const isHeaderRecognized = maxScore > 1 || (maxScore > scores[fullestIndex] && bestIndex < fullestIndex);
+  return splitAtHeader(sheet, isHeaderRecognized ? bestIndex : fullestIndex);
 };
 
 /** Returns the first value in a column's leading rows, or an empty string. */

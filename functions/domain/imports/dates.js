@@ -25,7 +25,9 @@ const WEEKDAY_PREFIX_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
 const IGNORED_WORDS = ['st', 'nd', 'rd', 'th', 'er', 'of', 'de'];
 
 const tokenizeDate = (text) => {
-  const dateText = normalizeText(text).replace(TIME_SUFFIX_PATTERN, '').replace(WEEKDAY_PREFIX_PATTERN, '');
+  const dateText = normalizeText(text.normalize('NFKC'))
+    .replace(TIME_SUFFIX_PATTERN, '')
+    .replace(WEEKDAY_PREFIX_PATTERN, '');
   const tokens = dateText.replace(/^(\d{4})(\d{2})(\d{2})$/, '$1-$2-$3').match(/\d+|[a-z]+/g) ?? [];
   return tokens.filter((token) => !IGNORED_WORDS.includes(token));
 };

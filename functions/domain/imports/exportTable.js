@@ -11,7 +11,8 @@ const joinMachineRows = ({ hospitals, machineModels, machines }) => {
   const modelsById = new Map(machineModels.map((model) => [model.id, model]));
   return machines.map((machine) => {
     const { name: hospital, address: hospitalAddress } = hospitalsById.get(machine.hospitalId) ?? {};
-    const { manufacturer, modelName, kind } = modelsById.get(machine.modelId) ?? {};
+    // A machine that staff reported as unlisted has no model yet, only the name that they gave it.
+    const { manufacturer, modelName = machine.name, kind } = modelsById.get(machine.modelId) ?? {};
     return { ...machine, hospital, hospitalAddress, manufacturer, modelName, kind };
   });
 };

@@ -1,5 +1,6 @@
 import { normalizeText } from '../common/text.js';
 import { cleanText } from './cells.js';
+import { pairRecordsWithRows } from './pairing.js';
 
 /** Joins `parts` into a key that ignores case, accents and spacing. A null or undefined part is empty. */
 export const createKey = (...parts) => JSON.stringify(parts.map((part) => normalizeText(cleanText(`${part ?? ''}`))));
@@ -38,7 +39,7 @@ export const indexCollection = (collection, { orgId, storedRows, deriveId }) => 
 /**
  * Gives each record the `id` of its row, and `storedRow` if that row exists. Records are paired one to one with
  * stored rows: by exported id, then by each of `matchers`, and last by the id that derives from `record.key`.
- * @param {{ getKey: (row: object) => *, isMatch?: (values: object, row: object) => boolean }[]} matchers
+ * @param {{ getKey: (row: object) => *, isMatch?: Function }[]} matchers See `pairRecordsWithRows` for `isMatch`.
  */
 export const matchRecords = (records, index, matchers) => {
   const idsByRecord = new Map();
@@ -49,13 +50,12 @@ export const matchRecords = (records, index, matchers) => {
     if (unmatchedRows.length === 0) break;
 
     const rowsByKey = groupByKey(unmatchedRows, getKey);
-    for (const record of records.filter((candidate) => !idsByRecord.has(candidate))) {
-      const candidates = rowsByKey.get(getKey(record.values)) ?? [];
-      const matchIndex = candidates.findIndex((row) => isMatch(record.values, row));
-      if (matchIndex < 0) continue;
-      const [{ id }] = candidates.splice(matchIndex, 1);
-      idsByRecord.set(record, id);
-      matchedIds.add(id);
+    const unmatchedRecords = records.filter((record) => !idsByRecord.has(record));
+    for (const [key, sameKeyRecords] of groupByKey(unmatchedRecords, ({ values }) => getKey(values))) {
+      for (const [{ id }, record] of pairRecordsWithRows(sameKeyRecords, rowsByKey.get(key) ?? [], isMatch)) {
+        idsByRecord.set(record, id);
+        matchedIds.add(id);
+      }
     }
   }
 
@@ -86,16 +86,16 @@ export const rejectDuplicates = (records, index, keyDescription) => {
   });
 };
 
-const cleanValue = (value) => (typeof value === 'string' ? cleanText(value) : value);
+/** True when a file's `value` is absent, or equals `storedValue` apart from whitespace. */
+export const isValueUnchanged = (value, storedValue) =>
+  value === undefined || value === storedValue || (typeof storedValue === 'string' && value === cleanText(storedValue));
 
 /**
  * Returns the write that gives a matched record's row these `fields`, or null if it already has them.
  * @returns {import('./writes.js').ImportWrite|null}
  */
 export const createWrite = (collection, { id, storedRow }, fields) => {
-  const changedFields = Object.entries(fields).filter(
-    ([name, value]) => value !== undefined && value !== cleanValue(storedRow?.[name]),
-  );
+  const changedFields = Object.entries(fields).filter(([name, value]) => !isValueUnchanged(value, storedRow?.[name]));
   if (changedFields.length === 0) return null;
   return { collection, id, isInsert: !storedRow, fields: Object.fromEntries(changedFields) };
 };

@@ -1,8 +1,10 @@
 import {
   createKey,
   createWrite,
+  groupByKey,
   indexCollection,
   isValidRecord,
+  isValueUnchanged,
   matchRecords,
   rejectDuplicates,
   rejectRecord,
@@ -16,20 +18,40 @@ const getContentKey = (machine) => createKey(...MACHINE_FIELDS.map((name) => mac
 const getSerialKey = ({ modelId, serial }, references) =>
   serial && `${references.getModelIdentity(modelId)}${createKey(serial)}`;
 
+const getAssetTagKey = ({ hospitalId, modelId, assetTag }) => assetTag && createKey(hospitalId, modelId, assetTag);
+
+const getHospitalModelKey = ({ hospitalId, modelId }) => `${hospitalId}/${modelId}`;
+
+const getNoSerialKey = (machine) => !machine.serial && getHospitalModelKey(machine);
+
+// A row with no serial can refer to a stored machine that has one only through its asset tag.
+const isUnchangedWithoutSerial = (values, row) =>
+  !values.serial &&
+  (!row.serial || Boolean(values.assetTag)) &&
+  MACHINE_FIELDS.every((name) => isValueUnchanged(values[name], row[name]));
+
 /** Returns a predicate that is true unless two machines have different non-empty values for one of `fieldNames`. */
 const requireCompatible = (fieldNames) => (values, row) =>
   fieldNames.every((name) => !values[name] || !row[name] || values[name].toLowerCase() === row[name].toLowerCase());
 
-const createMatchers = (references) => [
+// Pairs identical rows in linear time. A tag that several stored machines share needs the full search instead.
+const createExactMatcher = (storedMachines) => {
+  const machinesByTag = groupByKey(storedMachines, getAssetTagKey);
+  const hasSharedTag = (machine) => machinesByTag.get(getAssetTagKey(machine))?.length > 1;
+  return {
+    getKey: (machine) => !hasSharedTag(machine) && JSON.stringify(MACHINE_FIELDS.map((name) => machine[name] ?? '')),
+  };
+};
+
+// In order of precedence. Those after the serial number identify machines that have none.
+const createMatchers = (index, references) => [
   { getKey: (machine) => getSerialKey(machine, references), isMatch: requireCompatible(['hospitalId']) },
   { getKey: (machine) => getSerialKey(machine, references) },
-  { getKey: getContentKey },
+  createExactMatcher(index.activeRows),
+  { getKey: getHospitalModelKey, isMatch: isUnchangedWithoutSerial },
+  { getKey: getAssetTagKey, isMatch: requireCompatible(['serial']) },
   {
-    getKey: ({ hospitalId, modelId, assetTag }) => assetTag && createKey(hospitalId, modelId, assetTag),
-    isMatch: requireCompatible(['serial']),
-  },
-  {
-    getKey: ({ hospitalId, modelId, serial }) => !serial && `${hospitalId}/${modelId}`,
+    getKey: getNoSerialKey,
     isMatch: requireCompatible(['location', 'assetTag', 'udi', 'installedAt']),
   },
 ];
@@ -45,7 +67,10 @@ const resolveReferences = (record, index, references) => {
   const selectId = (ids, currentId) => (ids.includes(currentId) ? currentId : ids[0]);
   const hospitalId = selectId(hospitalIds, exportedRow?.hospitalId);
   const modelId = selectId(references.resolveModelIds(record.values), exportedRow?.modelId);
-  return { ...record, values: { ...record.values, hospitalId, modelId } };
+  // The preview shows the spelling that is stored, which may differ from this row's.
+  const { name: hospital } = references.getFields('hospitals', hospitalId);
+  const { manufacturer, modelName } = references.getFields('machineModels', modelId);
+  return { ...record, values: { ...record.values, hospitalId, hospital, modelId, manufacturer, modelName } };
 };
 
 // Identical rows with no serial are separate machines, so their keys include an occurrence number.
@@ -62,7 +87,7 @@ const assignKeys = (records, references) => {
 const planRecord = (record, references) => {
   const { values, storedRow } = record;
   if (storedRow && storedRow.hospitalId !== values.hospitalId) {
-    const hospitalName = references.getHospitalName(storedRow.hospitalId);
+    const hospitalName = references.getFields('hospitals', storedRow.hospitalId)?.name ?? 'another hospital';
     return rejectRecord(record, `This machine is registered at ${hospitalName}. To move it, open it in Equipment.`);
   }
   const fields = Object.fromEntries(MACHINE_FIELDS.map((name) => [name, values[name]]));
@@ -72,10 +97,10 @@ const planRecord = (record, references) => {
 /** Like `planHospitals`. `referenceWrites` inserts the hospitals and models that the written machines need. */
 export const planMachines = (validRecords, context) => {
   const index = indexCollection('machines', context);
-  const references = createReferenceResolver(context);
+  const references = createReferenceResolver(validRecords, context);
   const resolvedRecords = validRecords.map((record) => resolveReferences(record, index, references));
   const records = rejectDuplicates(assignKeys(resolvedRecords, references), index, 'model and serial number');
-  const matchedRecords = matchRecords(records.filter(isValidRecord), index, createMatchers(references));
+  const matchedRecords = matchRecords(records.filter(isValidRecord), index, createMatchers(index, references));
   const plannedRecords = matchedRecords.map((record) => planRecord(record, references));
 
   const usedIds = new Set(plannedRecords.flatMap(({ write }) => [write?.fields.hospitalId, write?.fields.modelId]));

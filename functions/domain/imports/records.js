@@ -3,7 +3,7 @@ import { normalizeText } from '../common/text.js';
 import { saveMachine } from '../equipment/saveMachine.js';
 import { saveModel } from '../equipment/saveModel.js';
 import { hospitalFieldsSchema } from '../hospitals/saveHospital.js';
-import { getCellText, isPlaceholder } from './cells.js';
+import { getCellText, getFilledCells, isPlaceholder } from './cells.js';
 import { getImportFieldLabel, IMPORT_FIELDS } from './importFields.js';
 
 /**
@@ -11,7 +11,8 @@ import { getImportFieldLabel, IMPORT_FIELDS } from './importFields.js';
  * @typedef {{ line: number, values: object, errors: string[], warnings: string[] }} ImportRecord
  */
 
-const FOOTER_PATTERN = /^((grand |sub)?totals?( ?:.*|[\s\d,.]*)|# .*)$/i;
+const TOTAL_PATTERN = /^(grand |sub)?totals?( ?:.*|[\s\d,.]*)$/i;
+const COMMENT_PATTERN = /^(#|\/\/|\*|(source|notes?) ?:|[-=_`]+$)/i;
 
 const VALUE_SCHEMAS = {
   hospitals: hospitalFieldsSchema.partial(),
@@ -29,11 +30,14 @@ const joinAddress = ({ address = '', city, state, postcode }) => {
   return [address, joinNewParts(city), joinNewParts(state, postcode)].filter(Boolean).join(', ');
 };
 
-const combineHospitalColumns = (record) => {
+const combineHospitalColumns = (record, { mapping }) => {
   const { city, state, postcode, position, lat = position?.lat, lng = position?.lng, ...otherValues } = record.values;
   const address = joinAddress(record.values);
   const values = address ? { ...otherValues, address } : otherValues;
 
+  if (mapping.address !== undefined && values.name && Object.keys(record.values).length === 1) {
+    return { ...record, warnings: [...record.warnings, 'This row has only a name. Check that it is a hospital.'] };
+  }
   if (record.errors.length > 0 || (lat === undefined && lng === undefined)) return { ...record, values };
   if (lat === undefined || lng === undefined) {
     return { ...record, values, errors: ['Give both latitude and longitude, or neither.'] };
@@ -63,7 +67,10 @@ const parseRow = ({ line, cells }, fields, settings) => {
 
 const findStructureError = ({ cells }, header) => {
   if (header.cells.every((cell, index) => cell.trim() === cells[index]?.trim())) return 'This row repeats the header.';
-  if (FOOTER_PATTERN.test(getCellText(cells.find((cell) => cell.trim())))) return 'This row is a total or a comment.';
+
+  const [firstCell, ...otherCells] = getFilledCells(cells);
+  if (TOTAL_PATTERN.test(firstCell)) return 'This row is a total.';
+  if (otherCells.length === 0 && COMMENT_PATTERN.test(firstCell)) return 'This row is a note.';
   if (cells.slice(header.cells.length).some((cell) => cell.trim())) {
     return 'This row has more cells than the header. Put quotes around any value that contains the separator.';
   }
@@ -87,9 +94,9 @@ export const parseRecords = (kind, table, settings) => {
   const mappedFields = IMPORT_FIELDS[kind].filter(({ name }) => settings.mapping[name] !== undefined);
   return table.rows.map((row) => {
     const parsedRow = parseRow(row, mappedFields, settings);
-    const record = kind === 'hospitals' ? combineHospitalColumns(parsedRow) : parsedRow;
+    const record = kind === 'hospitals' ? combineHospitalColumns(parsedRow, settings) : parsedRow;
     const structureError = findStructureError(row, table.header);
     const errors = structureError ? [structureError] : [...record.errors, ...validateValues(kind, record.values)];
-    return { ...record, errors };
+    return errors.length > 0 ? { ...record, errors, warnings: [] } : record;
   });
 };

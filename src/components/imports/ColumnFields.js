@@ -1,6 +1,7 @@
 import { getColumnSample, IMPORT_FIELDS } from '@mendward/domain';
 import { useMemo, useState } from 'react';
-import { Button, SelectField, Stack } from '../common';
+import { AppText, Button, SelectField, Stack } from '../common';
+import { formatNameList } from './importPresenter';
 
 const MAX_SAMPLE_LENGTH = 60;
 
@@ -23,6 +24,9 @@ export const ColumnFields = ({ kind, table, mapping, missingFields, onChange }) 
   const hiddenFields = IMPORT_FIELDS[kind].filter(
     ({ name, isRequired }) => !isExpanded && !isRequired && mapping[name] === undefined,
   );
+  const unusedTitles = columns
+    .filter((column, index) => !Object.values(mapping).includes(index))
+    .map(({ title }) => title);
 
   // A column holds one field, so assigning it removes it from its previous field.
   const assignColumn = (fieldName, columnIndex) => {
@@ -47,6 +51,11 @@ export const ColumnFields = ({ kind, table, mapping, missingFields, onChange }) 
             onChange={(columnId) => assignColumn(field.name, Number(columnId))}
           />
         ))}
+      {unusedTitles.length > 0 && (
+        <AppText variant="detail" tone="textSecondary">
+          Not imported: {formatNameList(unusedTitles)}
+        </AppText>
+      )}
       {hiddenFields.length > 0 && (
         <Button variant="secondary" label="Match more columns" onPress={() => setIsExpanded(true)} />
       )}

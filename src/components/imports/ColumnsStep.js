@@ -1,11 +1,11 @@
-import { formatCount, getMissingFields, inferTableDateOrder } from '@mendward/domain';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import { getMissingFields, inferTableDateOrder } from '@mendward/domain';
 import { useMemo } from 'react';
 import { useRowsById } from '../../hooks/useRows';
 import { formatCalendarDate } from '../../utils/format';
-import { AppText, Button, ChoiceField, Page, RowCard } from '../common';
+import { AppText, Button, ChoiceField, Page } from '../common';
 import { HospitalField } from '../hospitals/HospitalField';
 import { ColumnFields } from './ColumnFields';
+import { FileCard } from './FileCard';
 
 const DateOrderField = ({ ambiguousDate: { text, dayFirst, monthFirst }, isInferred, ...fieldProps }) => (
   <ChoiceField
@@ -24,7 +24,7 @@ const getBlockingMessage = (missingFields, isDateOrderMissing) => {
   return isDateOrderMissing ? 'Choose how the dates are written.' : null;
 };
 
-export const ColumnsStep = ({ kind, file, selection, onChange, onSelectTable, onChooseFile, onPreview }) => {
+export const ColumnsStep = ({ kind, file, selection, onChange, onSelectTable, onClearFile, onPreview }) => {
   const { table, mapping, hospitalId } = selection;
   const inference = useMemo(() => inferTableDateOrder(kind, table, mapping), [kind, table, mapping]);
   const hospital = useRowsById('hospitals').get(hospitalId);
@@ -51,21 +51,7 @@ export const ColumnsStep = ({ kind, file, selection, onChange, onSelectTable, on
 
   return (
     <Page eyebrow={`Import ${kind}`} title="Check the columns" footer={footer}>
-      <RowCard
-        icon={FileSpreadsheet}
-        title={file.name}
-        detail={`${formatCount(table.rows.length, 'row')} under the header on line ${table.header.line}`}
-      >
-        <Button variant="link" label="Choose another file" onPress={onChooseFile} />
-      </RowCard>
-      {file.tables.length > 1 && (
-        <ChoiceField
-          label="Sheet"
-          options={file.tables.map((sheetTable) => ({ value: sheetTable, label: sheetTable.name }))}
-          value={table}
-          onChange={onSelectTable}
-        />
-      )}
+      <FileCard file={file} table={table} onSelectTable={onSelectTable} onClearFile={onClearFile} />
       {inference.ambiguousDate && (
         <DateOrderField
           ambiguousDate={inference.ambiguousDate}

@@ -31,7 +31,7 @@ export const ImportWizard = ({ kind }) => {
       selection={selection}
       onChange={(changes) => setSelection({ ...selection, ...changes })}
       onSelectTable={selectTable}
-      onChooseFile={chooseFile}
+      onClearFile={() => setFile(null)}
       onPreview={async (settings) => setPlan(await importData.createPlan(selection.table, settings))}
     />
   );

@@ -50,9 +50,10 @@ export const PreviewStep = ({ kind, fileName, plan, onEditColumns }) => {
   const { entries, referenceWrites } = upload.appliedPlan ?? plan;
   const groups = useMemo(() => groupEntries(entries), [entries]);
 
-  const filters = FILTERS.map((filter) => ({ ...filter, count: groups[filter.value].length })).filter(
-    ({ count }) => count > 0,
-  );
+  const filters = FILTERS.filter(({ value }) => groups[value].length > 0).map(({ value, label }) => ({
+    value,
+    label: `${label} · ${groups[value].length.toLocaleString('en-US')}`,
+  }));
   const filter = filters.find(({ value }) => value === selectedFilter) ?? filters[0];
   const startLabel = `Import ${formatRowCount(kind, groups.add.length + groups.change.length)}`;
 

@@ -7,6 +7,12 @@ const MAX_LISTED_NAME_COUNT = 5;
 /** Formats a number of rows of `collection`: "1 hospital", "3 machines". */
 export const formatRowCount = (collection, count) => formatCount(count, NOUNS[collection]);
 
+/** Lists the first few `names`, and counts the rest. */
+export const formatNameList = (names) => {
+  const omittedCount = names.length - MAX_LISTED_NAME_COUNT;
+  return `${names.slice(0, MAX_LISTED_NAME_COUNT).join(', ')}${omittedCount > 0 ? ` and ${omittedCount} more` : ''}.`;
+};
+
 const getHospitalCardProps = ({ name, address, regionName, lat, lng, contactName, contactPhone }) => ({
   title: name,
   detail: joinDetails(
@@ -48,8 +54,5 @@ export const describeReferenceWrites = (referenceWrites) =>
     const names = referenceWrites
       .filter((write) => write.collection === collection)
       .map(({ fields }) => fields.name ?? getModelName(fields));
-    if (names.length === 0) return [];
-    const suffix = names.length > MAX_LISTED_NAME_COUNT ? ' and more' : '';
-    const heading = formatCount(names.length, `new ${NOUNS[collection]}`);
-    return `${heading}: ${names.slice(0, MAX_LISTED_NAME_COUNT).join(', ')}${suffix}`;
+    return names.length > 0 ? `${formatCount(names.length, `new ${NOUNS[collection]}`)}: ${formatNameList(names)}` : [];
   });

@@ -9,6 +9,8 @@ import Papa from 'papaparse';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_LENGTH = 64 * 1024;
+// Papa Parse recognizes an opening quote only directly after the delimiter.
+const PADDED_QUOTED_CELL_PATTERN = /(^|[,;\t|]) *("[^"]*(?:""[^"]*)*")/gm;
 
 const NOT_UTF8 = refuse(
   'not_utf8',
@@ -45,7 +47,7 @@ export const readCsv = (kind, bytes) => {
   // UTF-16 without a byte order mark is valid UTF-8, with a NUL beside each ASCII character.
   if (decodedText === null || decodedText.includes('\0')) return NOT_UTF8;
 
-  const text = decodedText.replace(/\r\n?/g, '\n');
+  const text = decodedText.replace(/\r\n?/g, '\n').replace(PADDED_QUOTED_CELL_PATTERN, '$1$2');
   const fileRows = [];
   let line = 0;
   let failure = null;

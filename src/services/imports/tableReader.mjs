@@ -20,7 +20,7 @@ const hasSignature = (bytes, signature) => signature.every((byte, index) => byte
 
 /**
  * Reads the `bytes` of a CSV or .xlsx file for an import of `kind`. Resolves to a refusal, or to `{ tables }`: one
- * `{ name, header, rows }` per sheet that has rows, starting with the sheet whose headers match best.
+ * table per sheet that has rows, starting with the sheet whose headers match best.
  */
 export const readTables = async (kind, bytes) => {
   if (bytes.length > MAX_IMPORT_BYTES) return FILE_TOO_LARGE;
@@ -31,7 +31,7 @@ export const readTables = async (kind, bytes) => {
 
   const tables = result.sheets
     .filter(({ fileRows }) => fileRows.length > 0)
-    .map(({ name, fileRows }) => ({ name, ...findTable(kind, fileRows) }))
+    .map((sheet) => findTable(kind, sheet))
     .filter(({ rows }) => rows.length > 0);
   if (tables.length === 0) return NO_ROWS;
   if (tables.some(({ rows }) => rows.length > MAX_IMPORT_ROW_COUNT)) return TOO_MANY_ROWS;
