@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { createPhotoFile } from '../support/photos.mjs';
 import { expect, test } from './fixtures.mjs';
+import { fileReport, tapEach } from './steps.mjs';
 
 const HOSPITAL_NAME = "St. Mary's Medical Center";
 const MACHINE = /Baxter Sigma Spectrum/;
@@ -92,11 +93,8 @@ test('a ticket goes from report to close on a new company, through the screens a
     await technician.tap('Accept');
     await expect(nurse.getText('Tom Tech has accepted the job.')).toBeVisible();
     await technician.goOffline();
-    for (const step of ['Start travel', 'Arrived', 'Start work', 'Complete']) await technician.tap(step);
-    await technician.fill({ 'Work done': WORK_DONE, 'Minutes on site': '35', 'Hospital signatory': 'Nia Nurse' });
-    await technician.pickFiles('Library', await createPhotoFile());
-    await expect(technician.getButton('Remove Photo 1')).toBeVisible();
-    await technician.tap('Submit report');
+    await tapEach(technician, ['Start travel', 'Arrived', 'Start work']);
+    await fileReport(technician, WORK_DONE);
     await expect(technician.getText('Offline · 4 changes and 1 file waiting')).toBeVisible();
     await expect(nurse.getText('Tom Tech has accepted the job.')).toBeVisible();
     await technician.goOnline();

@@ -1,6 +1,7 @@
 import { advanceJob } from '@mendward/domain';
 import { createPhotoFile } from '../support/photos.mjs';
 import { expect, test } from './fixtures.mjs';
+import { fileReport, tapEach } from './steps.mjs';
 
 const TICKET_CARD = /occlusion alarm/;
 
@@ -84,15 +85,8 @@ test('acceptance 9: a report filed offline resolves the ticket and makes the mac
   const technician = await openApp(company.technician);
   await technician.tap(TICKET_CARD);
   await technician.goOffline();
-  for (const step of ['Start travel', 'Arrived', 'Start work', 'Complete']) await technician.tap(step);
-  await technician.fill({
-    'Work done': 'Replaced the sensor.',
-    'Minutes on site': '20',
-    'Hospital signatory': 'Nia Nurse',
-  });
-  await technician.pickFiles('Library', await createPhotoFile());
-  await expect(technician.getButton('Remove Photo 1')).toBeVisible();
-  await technician.tap('Submit report');
+  await tapEach(technician, ['Start travel', 'Arrived', 'Start work']);
+  await fileReport(technician, 'Replaced the sensor.');
   await expect(technician.getText('Finished. The hospital will confirm.')).toBeVisible();
   expect((await company.getTicket(ticket)).status).toBe('accepted');
 

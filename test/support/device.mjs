@@ -73,6 +73,11 @@ export const openDevice = async (browser, contextOptions = {}) => {
     fill,
     /** Changes what the network does, without telling the browser. */
     setNetworkMode,
+    /** Keeps commands from the server while listeners stay connected. `page.unrouteAll()` undoes it. */
+    blockCommands: async () => {
+      hasHadOutage = true;
+      await page.route(/applyCommands/, (route) => route.abort());
+    },
     goOffline: async () => {
       setNetworkMode('offline');
       await context.setOffline(true);
