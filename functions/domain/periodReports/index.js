@@ -1,2 +1,8 @@
-export const REPEAT_FAULT_WINDOW_DAYS = 30;
+export * from './computeReport.js';
+export * from './firstTimeFix.js';
+export * from './jobTable.js';
+export * from './loadReportRows.js';
+export * from './presets.js';
+export * from './reportJob.js';
+export * from './request.js';
 export * from './zonedDateTime.js';

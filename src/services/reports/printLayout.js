@@ -60,6 +60,7 @@ const renderStyles = (colors) =>
     }
     th,
     td {
+      box-sizing: border-box;
       padding: 4pt;
       border-bottom: 0.5pt solid ${colors.border};
       text-align: left;
