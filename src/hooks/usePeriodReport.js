@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { fetchPeriodReport, shareReportCsv, shareReportPdf } from '../services/reports/periodReportService';
+import { exportPeriodReport } from '../services/reports/periodReportService';
 import { THEMES } from '../theme/themes';
 import { useServices } from './useServices';
 
@@ -16,9 +16,7 @@ export const usePeriodReport = () => {
     abortControllerRef.current = new AbortController();
     const { signal } = abortControllerRef.current;
     try {
-      const report = await fetchPeriodReport(api, request, { signal, onProgress: setProgress });
-      setProgress({ fraction: 1, isRead: true });
-      await (format === 'pdf' ? shareReportPdf(report, THEMES.light.colors) : shareReportCsv(report));
+      await exportPeriodReport(api, request, { format, colors: THEMES.light.colors, signal, onProgress: setProgress });
     } catch (error) {
       if (!signal.aborted) throw error;
     } finally {

@@ -29,13 +29,15 @@ const READINGS = [{ name: 'Earth leakage', value: '<0.1', unit: 'mA', isPass: tr
 const today = getZonedDate(Date.now(), 'America/Los_Angeles');
 const [lastMonth] = getReportPresets(today);
 
+const printToMemory = async ({ html }) => {
+  const uri = `${Paths.cache.uri}/Print/output.pdf`;
+  contentsByUri.set(uri, html);
+  return { uri };
+};
+
 beforeEach(() => {
   shareAsync.mockClear();
-  printToFileAsync.mockImplementation(async ({ html }) => {
-    const uri = `${Paths.cache.uri}/Print/output.pdf`;
-    contentsByUri.set(uri, html);
-    return { uri };
-  });
+  printToFileAsync.mockImplementation(printToMemory);
 });
 
 const readSharedFile = async () => {

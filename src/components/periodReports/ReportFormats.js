@@ -29,7 +29,14 @@ export const FormatDescriptions = () => (
 
 export const FormatButtons = ({ onSelect }) => (
   <Row isWrapping>
-    <Button variant="secondary" icon={FileSpreadsheet} label="Export CSV" onPress={() => onSelect('csv')} isFlexible />
+    <Button
+      variant="secondary"
+      icon={FileSpreadsheet}
+      label="CSV"
+      aria-label="Export CSV"
+      onPress={() => onSelect('csv')}
+      isFlexible
+    />
     <Button icon={FileText} label="Create PDF" onPress={() => onSelect('pdf')} isFlexible />
   </Row>
 );

@@ -16,7 +16,7 @@ export const ReportHospitalField = ({ value, onChange, error }) => {
   const rows = useMemo(() => [ALL_HOSPITALS, ...source.rows], [source.rows]);
   return (
     <HospitalField
-      hint="Choose one hospital for a report that you can send to it."
+      hint="For a customer, choose only their hospital."
       source={{ ...source, rows }}
       presenter={PRESENTER}
       value={value ?? ALL_HOSPITALS.id}

@@ -7,13 +7,12 @@ const describeProgress = ({ ticketCount, isRead }) => {
   return ticketCount === 0 ? 'Reading the records…' : `${formatCount(ticketCount, 'ticket')} read…`;
 };
 
-/** Once the rows are read, the platform makes the file, and its own dialog is the way to cancel. */
 export const ReportProgress = ({ progress, onCancel }) => (
   <Stack gap="sm">
     <AppText variant="detail" tone="textSecondary" role="status" isCentered>
       {describeProgress(progress)}
     </AppText>
     <ProgressBar label="Report progress" fraction={progress.fraction} />
-    <Button variant="secondary" label="Cancel" disabled={progress.isRead} onPress={onCancel} />
+    <Button variant="secondary" label="Cancel" onPress={onCancel} />
   </Stack>
 );

@@ -9,6 +9,9 @@ const PART_COLUMNS = [
   { label: 'Quantity', width: '33%', render: (part) => part.qty },
 ];
 
+const renderParts = (parts) =>
+  parts.length > 0 ? renderTable(PART_COLUMNS, parts) : renderNote('No parts were used.');
+
 const renderPhoto = ({ dataUrl }, index) =>
   dataUrl
     ? html`<img class="photo" alt="Photo ${index + 1}" src="${dataUrl}" />`
@@ -29,8 +32,10 @@ const renderReport = (report, photos, timeZone) => {
       html`<div class="spaced">${renderMultiline(report.workDone)}</div>`,
       renderAddenda(report, timeZone),
     ]),
-    report.parts.length > 0 && renderSection('Parts used', renderTable(PART_COLUMNS, report.parts)),
-    renderSection('Test and inspection data', renderReadings(report.readings)),
+    html`<div class="columns">
+      <div>${renderSection('Test and inspection data', renderReadings(report.readings))}</div>
+      <div>${renderSection('Parts used', renderParts(report.parts))}</div>
+    </div>`,
     renderSection('Photos', photos.filter((photo) => photo.reportId === report.id).map(renderPhoto)),
     renderSignOff(report, submittedText),
   ];

@@ -9,7 +9,8 @@ const SLA_TEXT = Object.entries(SLA_HOURS)
 export const formatUptime = ({ serviceMs, downtimeMs }) => formatPercent(serviceMs - downtimeMs, serviceMs);
 
 const formatShare = ({ metCount, ticketCount }) => formatPercent(metCount, ticketCount);
-const formatPart = (count, total, noun) => `${count.toLocaleString('en-US')} of ${formatCount(total, noun)}`;
+const formatPart = (count, total, noun) =>
+  total === 0 ? formatCount(0, noun) : `${count.toLocaleString('en-US')} of ${formatCount(total, noun)}`;
 
 /**
  * The summary's figures in print order. Each getter takes a summary. The basis is what the figure rests on, and a
@@ -71,7 +72,7 @@ export const REPORT_FIGURES = [
   {
     label: 'Maintenance done',
     getValue: ({ maintenance }) => formatPercent(maintenance.servicedCount, maintenance.dueCount),
-    getBasis: ({ maintenance }) => formatPart(maintenance.servicedCount, maintenance.dueCount, 'machine'),
+    getBasis: ({ maintenance }) => `${formatPart(maintenance.servicedCount, maintenance.dueCount, 'machine')} due`,
     getShortBasis: ({ maintenance }) => `${maintenance.servicedCount} of ${maintenance.dueCount}`,
     definition:
       'Machines serviced ÷ machines due, over the maintenance rounds dated in the period, from the day that the contract was entered.',
@@ -79,7 +80,7 @@ export const REPORT_FIGURES = [
   {
     label: 'Fixed by self-diagnosis',
     getValue: ({ selfDiagnosis }) => (selfDiagnosis.runCount === 0 ? '–' : selfDiagnosis.fixedCount),
-    getBasis: ({ selfDiagnosis }) => `of ${formatCount(selfDiagnosis.runCount, 'attempt')}`,
+    getBasis: ({ selfDiagnosis }) => formatPart(selfDiagnosis.fixedCount, selfDiagnosis.runCount, 'attempt'),
     definition: 'Faults that hospital staff fixed themselves in the period by following a troubleshooting guide.',
   },
 ];

@@ -1,5 +1,5 @@
-import { HOUR_MS, OUTCOME_LABELS, PRIORITY_LABELS, TICKET_STATUS_LABELS } from '@mendward/domain';
-import { formatHours, joinDetails } from '../../utils/format';
+import { HOUR_MS, MINUTE_MS, OUTCOME_LABELS, PRIORITY_LABELS, TICKET_STATUS_LABELS } from '@mendward/domain';
+import { formatDuration, formatHours, joinDetails } from '../../utils/format';
 import { html } from '../../utils/html';
 import { renderNote, renderTable } from './printLayout';
 import { formatUptime, REPORT_FIGURES } from './reportFigures';
@@ -26,9 +26,11 @@ const renderResult = (job) => [
   renderNote(joinDetails(job.technicianName, job.status === 'resolved' && 'not yet closed')),
 ];
 
-const renderSla = ({ isSlaMet }) => {
+const renderSla = ({ isSlaMet, resolvedAt, slaDueAt }) => {
   if (isSlaMet === null) return '–';
-  return isSlaMet ? 'Met' : html`<span class="danger">Missed</span>`;
+  if (isSlaMet) return 'Met';
+  const delayText = resolvedAt > slaDueAt && `by ${formatDuration(Math.max(MINUTE_MS, resolvedAt - slaDueAt))}`;
+  return [html`<span class="danger">Missed</span>`, renderNote(delayText)];
 };
 
 export const renderHospitalTable = (hospitalSummaries) => {
@@ -89,7 +91,7 @@ export const renderJobTable = (jobs, showsHospital) =>
       },
       {
         label: 'Machine',
-        width: '21%',
+        width: '19%',
         render: ({ machine, hospital }) => [
           machine.name,
           renderNote(formatSerial(machine)),

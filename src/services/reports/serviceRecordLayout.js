@@ -8,7 +8,7 @@ const STYLES = html`<style>
   .photo {
     display: inline-block;
     max-width: 32%;
-    max-height: 130pt;
+    max-height: 105pt;
     margin: 0 1% 6pt 0;
     border-radius: 4pt;
     vertical-align: top;
@@ -16,7 +16,12 @@ const STYLES = html`<style>
   .signature {
     display: block;
     max-width: 200pt;
-    max-height: 60pt;
+    max-height: 45pt;
+  }
+  .columns {
+    display: grid;
+    grid-template-columns: 2fr 1fr;
+    gap: 24pt;
   }
   .spaced {
     margin-top: 6pt;
