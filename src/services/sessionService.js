@@ -4,6 +4,7 @@ import { createPersistedStore } from '../store/createPersistedStore';
 import { startAlerts } from './alertService';
 import { watchConnectivity } from './connectivityService';
 import { startLocationSharing } from './location/locationService';
+import { preloadMapAssets } from './map/mapAssets';
 import { startDownloads } from './media/downloadService';
 import { startUploads } from './media/uploadService';
 import { preloadScanner } from './scannerService';
@@ -19,6 +20,7 @@ export const startSession = async (member, services) => {
   const location = startLocationSharing(member, sync, services);
   const connectivity = watchConnectivity(sync);
   preloadScanner(member, sync);
+  preloadMapAssets(member);
 
   return {
     accessKey: getAccessKey(member),

@@ -35,5 +35,7 @@ export const readTilePack = async ({ packName, offset, length }) => {
   return encodeBase64(await reader.readBytes(offset, length));
 };
 
-/** Starts opening every asset ahead of its first use. One that fails is opened again when it is read. */
-export const preloadMapAssets = () => [MAP_PAGE, ...Object.values(TILE_PACKS)].forEach(getReader);
+/** Opens the assets ahead of the first map, by which time a browser may be offline. A failed one is reopened on use. */
+export const preloadMapAssets = (member) => {
+  if (member.role === 'technician') [MAP_PAGE, ...Object.values(TILE_PACKS)].forEach(getReader);
+};
