@@ -34,7 +34,7 @@ jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () 
 jest.mock('expo-location/build/ExpoLocation', () => require('./nativeLocation').ExpoLocation);
 jest.mock('expo-task-manager/build/ExpoTaskManager', () => require('./nativeLocation').ExpoTaskManager);
 
-// Jest has no asset registry. mapAssets.test.js covers the reader, and the browser tests cover the generated files.
+// Jest has no asset registry. map.test.js covers the reader, and the browser tests cover the generated files.
 jest.mock('../../../assets/map', () => ({ MAP_PAGE: 'page.html', TILE_PACKS: { world: 'world.pmtiles' } }), {
   virtual: true,
 });
