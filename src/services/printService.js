@@ -13,10 +13,14 @@ const IOS_MARGINS = {
   left: PAGE_MARGIN_POINTS,
 };
 
-/** Prints `html`, a result of the `html` tag, to a PDF and opens the share sheet. `fileName` ends in ".pdf". */
-export const sharePdf = async ({ html, fileName }) => {
+/**
+ * Prints `html`, a result of the `html` tag, to a PDF and opens the share sheet. `fileName` ends in ".pdf".
+ * If `signal` is aborted during printing, the share sheet stays closed.
+ */
+export const sharePdf = async ({ html, fileName, signal }) => {
   const { uri } = await printToFileAsync({ html: String(html), margins: IOS_MARGINS });
   const namedFile = new File(Paths.cache, fileName.replace(RESERVED_FILE_NAME_CHARACTERS, '-'));
   await new File(uri).move(namedFile, { overwrite: true });
+  if (signal?.aborted) return;
   await shareAsync(namedFile.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: fileName });
 };

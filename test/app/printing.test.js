@@ -30,6 +30,7 @@ describe('html', () => {
 
 describe('sharePdf', () => {
   beforeEach(() => {
+    shareAsync.mockClear();
     printToFileAsync.mockImplementation(async (options) => {
       const uri = `${Paths.cache.uri}/Print/output.pdf`;
       contentsByUri.set(uri, `PDF of ${options.html}`);
@@ -40,6 +41,14 @@ describe('sharePdf', () => {
   test('shares the printed file', async () => {
     await sharePdf({ html: html`<p>Labels</p>`, fileName: 'labels.pdf' });
     expect(contentsByUri.get(shareAsync.mock.lastCall[0])).toBe('PDF of <p>Labels</p>');
+  });
+
+  test('shares nothing once signal is aborted', async () => {
+    const controller = new AbortController();
+    const sharing = sharePdf({ html: html`<p>Labels</p>`, fileName: 'labels.pdf', signal: controller.signal });
+    controller.abort();
+    await sharing;
+    expect(shareAsync).not.toHaveBeenCalled();
   });
 
   test('replaces path separators in fileName', async () => {

@@ -16,7 +16,7 @@ export const MachineSearchPage = ({ source, candidates = [], notice, onSelect, o
 
   return (
     <Page
-      title="Find the machine"
+      title="Find a machine"
       actions={onRescan && <IconButton icon={ScanLine} label="Scan again" onPress={onRescan} />}
       toolbar={<SearchField label="Name, serial, tag or ward" value={search} onChange={setSearch} />}
       footer={<Button variant="secondary" label="Machine not listed" onPress={onSelectUnlisted} />}
