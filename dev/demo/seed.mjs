@@ -6,6 +6,7 @@ import { createMemoryServices } from '../standIns/memoryServices.mjs';
 import { createDemoBackOffice, DEMO_ADMIN } from './backOffice.mjs';
 import { addMaintenanceHistory, addRepairHistory } from './history.mjs';
 import { addOpenWork } from './openWork.mjs';
+import { DEMO_PEOPLE } from './people.mjs';
 import { createRandom } from './random.mjs';
 
 const HISTORY_DAY_COUNT = 90;
@@ -21,16 +22,16 @@ const uploadReportPhotos = async (company, mediaStore) => {
 };
 
 const readOldNotifications = async (company, latestTime) => {
-  for (const { id, orgId, userId } of await company.findRows('notifications', ['at', '<', latestTime])) {
+  const notifications = await company.findRows('notifications');
+  for (const { id, orgId, userId } of notifications.filter(({ at }) => at < latestTime)) {
     await company.send({ id: userId, orgId }, markNotificationsRead, { notificationIds: [id] });
   }
 };
 
 export const hasDemoCompany = async ({ database }) => (await database.getRow('memberships', DEMO_ADMIN.id)) !== null;
 
-/** Builds the demo company by running the real commands in memory on a moved clock, then copies it to the emulator. */
-export const seedDemoCompany = async ({ auth, database }, mediaStore) => {
-  const now = Date.now();
+/** Builds the demo company in memory, by running the real commands on a moved clock. Resolves to its driver. */
+export const buildDemoCompany = async ({ auth, mediaStore, now }) => {
   const startTime = now - HISTORY_DAY_COUNT * DAY_MS;
   const services = { ...createMemoryServices(startTime), auth };
   const random = createRandom('demo');
@@ -45,6 +46,14 @@ export const seedDemoCompany = async ({ auth, database }, mediaStore) => {
   await readOldNotifications(company, now - DAY_MS / 4);
   for (const job of Object.values(SCHEDULED_JOBS)) await job.run(services);
 
+  return company;
+};
+
+/** Builds the demo company and copies it to the emulators. */
+export const seedDemoCompany = async ({ auth, database }, mediaStore) => {
+  // An interrupted first run can leave its users behind.
+  await auth.deleteUsers(DEMO_PEOPLE.map(({ id }) => id));
+  const { services } = await buildDemoCompany({ auth, mediaStore, now: Date.now() });
   services.database.collections.delete('receipts');
   await copyRows(services.database, database);
 };
