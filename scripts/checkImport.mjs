@@ -25,8 +25,9 @@ const getAddedRows = (kind, { entries }) =>
     .filter(({ action }) => action === 'add')
     .map(({ values: { id, hospitalId, modelId, ...values } }) => ({ ...DEFAULT_VALUES[kind], ...values }));
 
-const getHeaderProblems = (kind, [table, ...otherTables], mapping) =>
+const getHeaderProblems = (kind, { tables: [table, ...otherTables], warning }, mapping) =>
   [
+    warning,
     otherTables.length > 0 && `Only the sheet “${table.name}” was checked.`,
     kind === 'machines' && mapping.serial === undefined && 'No column found for “Serial number”.',
   ]
@@ -34,7 +35,7 @@ const getHeaderProblems = (kind, [table, ...otherTables], mapping) =>
     .map((message) => ({ line: table.header.line, message }));
 
 const checkFile = async (kind, bytes, requestedDateOrder) => {
-  const { tables, refusal } = await readTables(kind, bytes);
+  const { tables, warning, refusal } = await readTables(kind, bytes);
   if (refusal) return createFileFailure(refusal);
 
   const [table] = tables;
@@ -50,7 +51,10 @@ const checkFile = async (kind, bytes, requestedDateOrder) => {
   const rowProblems = plan.entries.flatMap(({ line, errors, warnings }) =>
     [...errors, ...warnings].map((message) => ({ line, message })),
   );
-  return { rows: getAddedRows(kind, plan), problems: [...getHeaderProblems(kind, tables, mapping), ...rowProblems] };
+  return {
+    rows: getAddedRows(kind, plan),
+    problems: [...getHeaderProblems(kind, { tables, warning }, mapping), ...rowProblems],
+  };
 };
 
 const [kind, filePath, dateFlag] = process.argv.slice(2);

@@ -148,6 +148,11 @@ test('reads the typed cells of the matching sheet of a workbook, with their row 
   );
 });
 
+test('warns of leading zeros that only a number format displays', async () => {
+  const workbook = await createWorkbook({ Inventory: [['Serial'], [{ value: 417, format: '000000' }]] });
+  assert.match((await readTables('machines', workbook)).warning, /leading zeros that it does not store/);
+});
+
 for (const encoding of ['latin1', 'utf16le']) {
   test(`refuses ${encoding} text, and says how to save it`, async () => {
     assert.match((await readRefusal(Buffer.from('Name\nHôpital Sud', encoding))).message, /Save As, then “CSV UTF-8”/);

@@ -2,7 +2,7 @@ import { getMissingFields, inferTableDateOrder } from '@mendward/domain';
 import { useMemo } from 'react';
 import { useRowsById } from '../../hooks/useRows';
 import { formatCalendarDate } from '../../utils/format';
-import { AppText, Button, ChoiceField, Page } from '../common';
+import { AppText, Button, ChoiceField, Notice, Page } from '../common';
 import { HospitalField } from '../hospitals/HospitalField';
 import { ColumnFields } from './ColumnFields';
 import { FileCard } from './FileCard';
@@ -52,6 +52,7 @@ export const ColumnsStep = ({ kind, file, selection, onChange, onSelectTable, on
   return (
     <Page eyebrow={`Import ${kind}`} title="Check the columns" footer={footer}>
       <FileCard file={file} table={table} onSelectTable={onSelectTable} onClearFile={onClearFile} />
+      {file.warning && <Notice tone="warning" title="Check this file" message={file.warning} />}
       {inference.ambiguousDate && (
         <DateOrderField
           ambiguousDate={inference.ambiguousDate}

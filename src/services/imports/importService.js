@@ -11,17 +11,17 @@ import { callServer } from '../callService';
 import { readDocumentBytes } from './readDocumentBytes';
 import { readTables } from './tableReader.mjs';
 
-/** Resolves to the chosen file as `{ name, tables }`, or to null if the picker is cancelled. */
+/** Resolves to the chosen file as `{ name, tables, warning }`, or to null if the picker is cancelled. */
 export const pickImportFile = async (kind) => {
   // No type filter: providers report CSV files under many MIME types, and would disable some of them.
   const { canceled, assets } = await getDocumentAsync({ base64: false });
   if (canceled) return null;
 
   const [asset] = assets;
-  const { tables, refusal } =
+  const { tables, warning, refusal } =
     asset.size > MAX_IMPORT_BYTES ? FILE_TOO_LARGE : await readTables(kind, await readDocumentBytes(asset));
   if (refusal) throw new UserError(refusal.message);
-  return { name: asset.name, tables };
+  return { name: asset.name, tables, warning };
 };
 
 /**

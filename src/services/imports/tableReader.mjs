@@ -19,8 +19,8 @@ const NO_ROWS = refuse('no_rows', 'This file has nothing to import. It needs a h
 const hasSignature = (bytes, signature) => signature.every((byte, index) => bytes[index] === byte);
 
 /**
- * Reads the `bytes` of a CSV or .xlsx file for an import of `kind`. Resolves to a refusal, or to `{ tables }`: one
- * table per sheet that has rows, starting with the sheet whose headers match best.
+ * Reads the `bytes` of a CSV or .xlsx file for an import of `kind`. Resolves to a refusal, or to
+ * `{ tables, warning }`: one table per sheet that has rows, starting with the sheet whose headers match best.
  */
 export const readTables = async (kind, bytes) => {
   if (bytes.length > MAX_IMPORT_BYTES) return FILE_TOO_LARGE;
@@ -37,5 +37,5 @@ export const readTables = async (kind, bytes) => {
   if (tables.some(({ rows }) => rows.length > MAX_IMPORT_ROW_COUNT)) return TOO_MANY_ROWS;
 
   const getScore = ({ header }) => countKnownHeaders(kind, header.cells);
-  return { tables: tables.sort((first, second) => getScore(second) - getScore(first)) };
+  return { tables: tables.sort((first, second) => getScore(second) - getScore(first)), warning: result.warning };
 };

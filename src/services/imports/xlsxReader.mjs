@@ -6,6 +6,10 @@ const MAX_UNCOMPRESSED_BYTES = 150 * 1024 * 1024;
 const EXCEL_SIGNIFICANT_DIGITS = 15;
 const XML_ENTRY_PATTERN = /\.(xml|rels)$/;
 const NON_EMPTY_ROW_END_PATTERN = /<\/(?:v|is)><\/c>(?:<c [^<>]*\/>)*<\/row>/g;
+const ZERO_PADDED_FORMAT_PATTERN = /formatCode="0{2,}"/;
+
+const ZERO_PADDING_WARNING =
+  'This workbook shows some numbers with leading zeros that it does not store, so 000417 would be read as 417. If those are serials, tags or postcodes, save the sheet as “CSV UTF-8” and import that.';
 
 const WORKBOOK_TOO_LARGE = refuse(
   'workbook_too_large',
@@ -54,8 +58,9 @@ const readWorkbook = async (bytes) => {
 
   // read-excel-file inflates large entries in a Worker, which Hermes lacks, so it gets an uncompressed archive.
   const sheets = await readExcelFile(zipSync(entries, { level: 0 }));
-  return { sheets: sheets.map(convertSheet) };
+  const hasZeroPaddedFormat = ZERO_PADDED_FORMAT_PATTERN.test(new TextDecoder().decode(entries['xl/styles.xml']));
+  return { sheets: sheets.map(convertSheet), warning: hasZeroPaddedFormat ? ZERO_PADDING_WARNING : null };
 };
 
-/** Resolves to `{ sheets: [{ name, fileRows }] }` with the non-empty rows of each worksheet, or to a refusal. */
+/** Resolves to `{ sheets: [{ name, fileRows }], warning }` with each sheet's non-empty rows, or to a refusal. */
 export const readXlsx = (bytes) => readWorkbook(bytes).catch(() => UNREADABLE_WORKBOOK);
