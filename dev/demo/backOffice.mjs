@@ -4,7 +4,7 @@ import { DEMO_HOSPITALS, DEMO_MODELS, DEMO_WARDS } from './directory.mjs';
 import { addDemoGuides } from './guides.mjs';
 import { DEMO_PEOPLE } from './people.mjs';
 
-const MACHINE_COUNTS = [18, 12, 9, 6];
+const MACHINE_COUNTS = [90, 60, 40, 20];
 const SETTINGS = {
   name: 'Bayline Biomedical',
   timeZone: 'America/Los_Angeles',
@@ -14,7 +14,7 @@ const SETTINGS = {
 
 // One for each of the first three hospitals. Days count from the company's first.
 const CONTRACTS = [
-  { type: 'CMC', visitsPerYear: 4, startDay: 1, dayCount: 365 },
+  { type: 'CMC', visitsPerYear: 4, startDay: -32, dayCount: 365 },
   { type: 'AMC', visitsPerYear: 6, startDay: 27, dayCount: 365 },
   { type: 'AMC', visitsPerYear: 4, startDay: -240, dayCount: 365 },
 ];
@@ -25,12 +25,14 @@ const addMachines = async (company, hospitals, models, random, firstDate) => {
   const machines = [];
   for (const [hospitalIndex, hospital] of hospitals.entries()) {
     for (let index = 0; index < MACHINE_COUNTS[hospitalIndex]; index += 1) {
-      const { serialPrefix, faults } = DEMO_MODELS[index % models.length];
+      const { serialPrefix, gtin, faults } = DEMO_MODELS[index % models.length];
       const installedAt = shiftDate(firstDate, -random.getInteger(100, 2000));
+      const serial = `${serialPrefix}${random.getInteger(100_000, 999_999)}`;
       const machine = await company.addMachine({
         hospitalId: hospital.id,
         modelId: models[index % models.length].id,
-        serial: `${serialPrefix}${random.getInteger(100_000, 999_999)}`,
+        serial,
+        udi: `(01)${gtin}(21)${serial}`,
         assetTag: `BB-${1001 + machines.length}`,
         location: DEMO_WARDS[index % DEMO_WARDS.length],
         installedAt,
@@ -72,6 +74,7 @@ export const createDemoBackOffice = async (services, random) => {
   return {
     ...company,
     machines,
+    timeZone: SETTINGS.timeZone,
     manager: members.find(({ role }) => role === 'manager'),
     technicians: members.filter(({ role }) => role === 'technician'),
     findNurse: ({ hospitalId }) => members.find((member) => member.hospitalId === hospitalId),

@@ -51,6 +51,7 @@ export const DEMO_MODELS = [
     modelName: 'Flowline 300',
     kind: 'Infusion pump',
     serialPrefix: 'CF',
+    gtin: '02000000041018',
     faults: [
       [
         'The occlusion alarm sounds although the line is clear.',
@@ -69,6 +70,7 @@ export const DEMO_MODELS = [
     modelName: 'Vigil M8',
     kind: 'Patient monitor',
     serialPrefix: 'HV',
+    gtin: '02000000041025',
     faults: [
       [
         'The SpO₂ reading drops out when the cable moves.',
@@ -87,6 +89,7 @@ export const DEMO_MODELS = [
     modelName: 'ClearVac 2',
     kind: 'Suction unit',
     serialPrefix: 'OC',
+    gtin: '02000000041032',
     faults: [
       [
         'Suction is weak even at the highest setting.',
@@ -100,6 +103,7 @@ export const DEMO_MODELS = [
     modelName: 'Respira V5',
     kind: 'Ventilator',
     serialPrefix: 'AR',
+    gtin: '02000000041049',
     faults: [
       [
         'Fails its self-test with an oxygen sensor error.',
@@ -113,6 +117,7 @@ export const DEMO_MODELS = [
     modelName: 'Pulse D2',
     kind: 'Defibrillator',
     serialPrefix: 'HP',
+    gtin: '02000000041056',
     faults: [
       [
         'The daily test ends with “service required”.',

@@ -1,5 +1,5 @@
 import { assignTicket, DAY_MS, holdJob, HOUR_MS, MINUTE_MS } from '@mendward/domain';
-import { reportTypicalFault } from './history.mjs';
+import { getHourOfDay, reportTypicalFault } from './history.mjs';
 
 const OPEN_TICKETS = [
   {
@@ -17,10 +17,10 @@ const OPEN_TICKETS = [
     technicianIndex: 0,
     statuses: ['accepted', 'en_route', 'in_progress', 'resolved'],
   },
-  { machineIndex: 41, hoursAgo: 5, priority: 'low' },
-  { machineIndex: 31, hoursAgo: 4, priority: 'normal', technicianIndex: 0, statuses: [] },
+  { machineIndex: 192, hoursAgo: 5, priority: 'low' },
+  { machineIndex: 150, hoursAgo: 4, priority: 'normal', technicianIndex: 0, statuses: [] },
   {
-    machineIndex: 19,
+    machineIndex: 91,
     hoursAgo: 3,
     priority: 'high',
     technicianIndex: 1,
@@ -28,7 +28,7 @@ const OPEN_TICKETS = [
     isHarmReported: true,
   },
   { machineIndex: 6, hoursAgo: 1, priority: 'high', technicianIndex: 0, statuses: ['accepted'] },
-  { machineIndex: 33, hoursAgo: 0.15, priority: 'critical' },
+  { machineIndex: 153, hoursAgo: 0.15, priority: 'critical' },
 ];
 
 const STEP_DURATION_MS = 22 * MINUTE_MS;
@@ -59,7 +59,7 @@ export const addOpenWork = async (company, random, now) => {
         ticketId: ticket.id,
         reason: 'part',
         note,
-        returnAt: Math.ceil(now / HOUR_MS) * HOUR_MS + DAY_MS,
+        returnAt: getHourOfDay(company, now + DAY_MS, 10),
       });
     }
   }

@@ -38,7 +38,7 @@ export const buildDemoCompany = async ({ auth, mediaStore, now }) => {
 
   const company = await createDemoBackOffice(services, random);
   await addMaintenanceHistory(company, random, now - 7 * DAY_MS);
-  await addRepairHistory(company, random, startTime, now - 1.5 * DAY_MS);
+  await addRepairHistory(company, random, startTime, now - 1.2 * DAY_MS);
   await addOpenWork(company, random, now);
 
   services.clock.time = now;

@@ -18,16 +18,18 @@ export const startNetworkProxy = async (appPort) => {
   const openResponses = new Set();
   let mode = 'online';
   let roundTripDelayMs = 0;
+  let responseListener = null;
 
   const runAfterDelay = (callback) => (roundTripDelayMs > 0 ? setTimeout(callback, roundTripDelayMs / 2) : callback());
 
-  const forwardRequest = (request, response, schedule) => {
+  const forwardRequest = (request, response, schedule, onData) => {
     const upstream = sendRequest(
       request.url,
       { method: request.method, headers: request.headers, agent: false },
       (reply) => {
         schedule(() => response.writeHead(reply.statusCode, reply.headers));
         reply.on('data', (chunk) => schedule(() => response.write(chunk)));
+        if (onData) reply.on('data', onData);
         reply.on('end', () => schedule(() => response.end()));
       },
     );
@@ -45,7 +47,7 @@ export const startNetworkProxy = async (appPort) => {
 
     openResponses.add(response);
     response.on('close', () => openResponses.delete(response));
-    return runAfterDelay(() => forwardRequest(request, response, runAfterDelay));
+    return runAfterDelay(() => forwardRequest(request, response, runAfterDelay, (chunk) => responseListener?.(chunk)));
   });
   await once(server.listen(0, LOOPBACK_HOST), 'listening');
 
@@ -57,6 +59,10 @@ export const startNetworkProxy = async (appPort) => {
     },
     setRoundTripDelay: (delayMs) => {
       roundTripDelayMs = delayMs;
+    },
+    /** `listener(chunk)` receives what the servers send. */
+    setResponseListener: (listener) => {
+      responseListener = listener;
     },
     stop: () => {
       server.close();

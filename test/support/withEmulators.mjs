@@ -2,10 +2,9 @@
 // With no command it keeps them running, which saves their start-up time on repeated test runs.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createServer } from 'node:http';
-import sirv from 'sirv';
-import { startBackend, waitForInterrupt } from '../../dev/scripts/backend.mjs';
-import { environment, WEB_BUILD_DIRECTORY } from './environment.mjs';
+import { waitForInterrupt } from '../../dev/scripts/backend.mjs';
+import { environment } from './environment.mjs';
+import { startTestServers } from './testServers.mjs';
 
 const command = process.argv[2];
 
@@ -20,10 +19,9 @@ const areRunning = await fetch(`${environment.getUrl('standIns')}/inbox`).then(
 );
 if (areRunning && command) process.exit(await runCommand());
 
-const stopBackend = await startBackend(environment, { dataDirectory: `.cache/${environment.projectId}` });
-createServer(sirv(WEB_BUILD_DIRECTORY, { dev: true, single: true })).listen(environment.ports.app, environment.host);
+const stopServers = await startTestServers();
 console.log(`The test emulators are ready, and the last web build is at ${environment.getUrl('app')}.`);
 
 const exitCode = command ? await runCommand() : await waitForInterrupt().then(() => 0);
-await stopBackend();
+await stopServers();
 process.exit(exitCode);

@@ -1,14 +1,15 @@
 import Hospital from 'lucide-react-native/icons/hospital';
 import Wrench from 'lucide-react-native/icons/wrench';
-import { joinDetails } from '../../utils/format';
 import { ContactCard } from './ContactCard';
+
+const joinLines = (...lines) => lines.filter(Boolean).join('\n');
 
 export const TechnicianContact = ({ technician }) =>
   technician && (
     <ContactCard
       icon={Wrench}
       title={technician.name}
-      detail={joinDetails('Technician', technician.phone)}
+      detail={joinLines('Technician', technician.phone)}
       phone={technician.phone}
     />
   );
@@ -18,7 +19,7 @@ export const HospitalContact = ({ hospital, children }) => (
     icon={Hospital}
     gap="md"
     title={hospital.name}
-    detail={[hospital.address, hospital.contactName, hospital.contactPhone].filter(Boolean).join('\n')}
+    detail={joinLines(hospital.address, hospital.contactName, hospital.contactPhone)}
     phone={hospital.contactPhone}
   >
     {children}
