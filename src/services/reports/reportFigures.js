@@ -72,7 +72,10 @@ export const REPORT_FIGURES = [
   {
     label: 'Maintenance done',
     getValue: ({ maintenance }) => formatPercent(maintenance.servicedCount, maintenance.dueCount),
-    getBasis: ({ maintenance }) => `${formatPart(maintenance.servicedCount, maintenance.dueCount, 'machine')} due`,
+    getBasis: ({ maintenance }) =>
+      maintenance.dueCount === 0
+        ? 'None was due'
+        : formatPart(maintenance.servicedCount, maintenance.dueCount, 'machine'),
     getShortBasis: ({ maintenance }) => `${maintenance.servicedCount} of ${maintenance.dueCount}`,
     definition:
       'Machines serviced ÷ machines due, over the maintenance rounds dated in the period, from the day that the contract was entered.',
