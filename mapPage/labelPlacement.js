@@ -45,6 +45,8 @@ export const placeFirstVisible = (...symbolizers) => ({
 export const placeAtCoveringPin = (symbolizer) => ({
   place: (context, [[point]], feature) => {
     const pin = layout.pins.find((candidate) => candidate.pad(0.2).contains([point.x, point.y]));
-    return pin && symbolizer.place(context, [[pin.getCenter()]], feature);
+    const labels = pin && symbolizer.place(context, [[pin.getCenter()]], feature);
+    // One name per pin, since a second would read as lying on that side of the first.
+    return labels?.map((label) => ({ ...label, deduplicationKey: 'pin', deduplicationDistance: 1 }));
   },
 });

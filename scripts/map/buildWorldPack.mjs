@@ -44,7 +44,8 @@ const getTownFeatures = () =>
       createFeature('Point', loc.coordinates, { kind: 'locality', name, population }),
     );
 
-const createIndex = (features) => new GeoJSONVT({ type: 'FeatureCollection', features }, { maxZoom: MAX_ZOOM });
+const createIndex = (features, options) =>
+  new GeoJSONVT({ type: 'FeatureCollection', features }, { maxZoom: MAX_ZOOM, ...options });
 
 const selectTowns = (towns, zoom) =>
   towns
@@ -61,7 +62,10 @@ function* listTileCoordinates() {
 
 /** Returns the world overview as a PMTiles archive: coasts, borders and towns, under Protomaps' layer names. */
 export const buildWorldPack = () => {
-  const [land, borders, towns] = [getLandFeatures(), getBorderFeatures(), getTownFeatures()].map(createIndex);
+  const land = createIndex(getLandFeatures());
+  const borders = createIndex(getBorderFeatures());
+  // Labels are placed tile by tile, so a suburb in a neighbouring tile's buffer could displace its city.
+  const towns = createIndex(getTownFeatures(), { buffer: 0 });
   const tiles = [];
 
   for (const { z, x, y } of listTileCoordinates()) {

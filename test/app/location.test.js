@@ -184,6 +184,6 @@ test('staff see the age of an ETA that is more than 5 minutes old', async () => 
   await renderApp(company, company.nurse);
   await pressControl(TICKET_CARD);
 
-  expect(await screen.findByText('About 22 min left')).toBeOnTheScreen();
+  expect(await screen.findByText('About 22 min away')).toBeOnTheScreen();
   expect(screen.getByText(/^Last updated 8 min ago/)).toBeOnTheScreen();
 });

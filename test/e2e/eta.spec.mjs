@@ -23,13 +23,13 @@ test('acceptance 8: after Start travel, staff see an ETA that updates as the tec
   await technician.tap('Start travel');
 
   await expect(technician.getText('Location is on')).toBeVisible();
-  await expect(nurse.getText(/^About 3[12] min left$/)).toBeVisible();
+  await expect(nurse.getText(/^About 3[12] min away$/)).toBeVisible();
   await expect(nurse.getText(/^\d+:\d\d\s[AP]M$/)).toBeVisible();
 
   await technician.context.setGeolocation(CIVIC_CENTER);
   // Skips most of the 2 minutes between estimates. The rules refuse a clock that is 2 minutes ahead.
   await technician.page.clock.setSystemTime(Date.now() + 115_000);
-  await expect(nurse.getText(/^About 1[12] min left$/)).toBeVisible();
+  await expect(nurse.getText(/^About 1[12] min away$/)).toBeVisible();
   await expect(technician.getText(/^1\.9 mi in a straight line/)).toBeVisible();
 
   await technician.tap('Arrived');

@@ -12,7 +12,7 @@ const UNAVAILABLE_MESSAGES = {
 };
 
 const describeTimeLeft = ({ state, minutesLeft }) => {
-  if (minutesLeft > 0) return `About ${formatDuration(minutesLeft * MINUTE_MS)} left`;
+  if (minutesLeft > 0) return `About ${formatDuration(minutesLeft * MINUTE_MS)} away`;
   return state === 'live' ? 'Any minute now' : 'That time has passed';
 };
 
