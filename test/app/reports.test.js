@@ -103,6 +103,20 @@ describe('period report', () => {
     expect(shareAsync).not.toHaveBeenCalled();
   });
 
+  test('Cancel while the PDF is being laid out keeps the share sheet closed', async () => {
+    let finishPrinting;
+    printToFileAsync.mockImplementation(
+      (options) => new Promise((resolve) => (finishPrinting = () => resolve(printToMemory(options)))),
+    );
+    await openReports();
+    await pressControl('Create PDF');
+    await screen.findByText('Making the file…');
+    await pressControl('Cancel');
+    await act(async () => finishPrinting());
+
+    expect(shareAsync).not.toHaveBeenCalled();
+  });
+
   test('offline, the screen says that reports need a signal', async () => {
     const { api } = await openReports();
     await act(async () => api.setOnline(false));
