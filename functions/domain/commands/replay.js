@@ -1,8 +1,20 @@
 import { evaluateCommand } from './evaluation.js';
 
+const previewCommand = (command, actor, getRow) => {
+  try {
+    const evaluation = evaluateCommand(command, actor, command.at);
+    let step = evaluation.next();
+    while (!step.done) step = evaluation.next(step.value.map(getRow));
+    return step.value.changes ?? [];
+  } catch {
+    // A saved row can be older than this code. The server decides the command, and logs it if it throws there too.
+    return [];
+  }
+};
+
 /**
  * Previews `commands`, in order, over the rows that `getSavedRow(collection, id)` returns. A command that is
- * refused, or whose rows are not on the device, is skipped.
+ * refused or throws, or whose rows are not on the device, is skipped.
  * @returns {Object<string, Map<string, object>>} The changed rows by collection and id. Each has `isPending`, and
  *   `isLocalOnly` if it is an insert that the server has not confirmed.
  */
@@ -11,11 +23,7 @@ export const replayCommands = (commands, actor, getSavedRow) => {
   const getRow = ({ collection, id }) => preview[collection]?.get(id) ?? getSavedRow(collection, id);
 
   for (const command of commands) {
-    const evaluation = evaluateCommand(command, actor, command.at);
-    let step = evaluation.next();
-    while (!step.done) step = evaluation.next(step.value.map(getRow));
-
-    for (const { collection, row, isInsert } of step.value.changes ?? []) {
+    for (const { collection, row, isInsert } of previewCommand(command, actor, getRow)) {
       preview[collection] ??= new Map();
       preview[collection].set(row.id, { ...row, isPending: true, isLocalOnly: isInsert || Boolean(row.isLocalOnly) });
     }

@@ -1,4 +1,5 @@
 import DataLoader from 'dataloader';
+import { replaceLoneSurrogates } from './wellFormedText.js';
 
 /** A failed database read. It aborts the whole transaction, unlike an exception in one command. */
 export class DatabaseReadError extends Error {
@@ -24,6 +25,6 @@ export const createCachedReader = (transaction) => {
   );
   return {
     getRow: (collection, id) => rowLoader.load({ collection, id }),
-    findRows: (query) => queryLoader.load(query),
+    findRows: (query) => queryLoader.load(replaceLoneSurrogates(query)),
   };
 };

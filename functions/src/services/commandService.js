@@ -6,6 +6,16 @@ import { runUnitOfWork } from './transactionService.js';
 import { createUnitOfWork } from './unitOfWork.js';
 
 const RECEIPT_LIFETIME_MS = 90 * DAY_MS;
+// The gRPC statuses that describe the database rather than the request, so that the same batch can succeed later.
+const TRANSIENT_STATUSES = {
+  CANCELLED: 1,
+  DEADLINE_EXCEEDED: 4,
+  RESOURCE_EXHAUSTED: 8,
+  ABORTED: 10,
+  INTERNAL: 13,
+  UNAVAILABLE: 14,
+  UNAUTHENTICATED: 16,
+};
 const INTERNAL_ERROR = refuse('internal', 'The server could not process this change.');
 
 /** Runs one command against `store`. Returns its refusal, or null if it was applied. */
@@ -44,12 +54,7 @@ const executeInIsolation = async (store, command, sender, logger) => {
 const prefetchRows = (store, commands, sender) =>
   Promise.allSettled(commands.map((command) => executeCommand(createUnitOfWork(store), command, sender)));
 
-/**
- * Applies `commands` in order for `userId`, in one transaction that also writes their receipts. A command that
- * already has a receipt is not run again.
- * @returns {Promise<{ outcomes: { commandId: string, refusal: object|null, receivedAt: number }[] }|{ refusal: object }>}
- */
-export const applyCommandBatch = (services, userId, commands) =>
+const commitBatch = (services, userId, commands, execute) =>
   runUnitOfWork(services, async ({ store, now }) => {
     const getReceipt = (command) => store.getRow('receipts', getCommandKey(userId, command.id));
     const [actor] = await Promise.all([store.getRow('memberships', userId), ...commands.map(getReceipt)]);
@@ -68,7 +73,7 @@ export const applyCommandBatch = (services, userId, commands) =>
           orgId: actor.orgId,
           userId,
           commandId: command.id,
-          refusal: await executeInIsolation(store, command, sender, services.logger),
+          refusal: await execute(store, command, sender, services.logger),
           receivedAt: now,
           expiresAt: new Date(now + RECEIPT_LIFETIME_MS),
         };
@@ -78,3 +83,25 @@ export const applyCommandBatch = (services, userId, commands) =>
     }
     return { outcomes };
   });
+
+/**
+ * Applies `commands` in order for `userId`, in one transaction that also writes their receipts. A command that
+ * already has a receipt is not run again. A batch that the database rejects is split in half until the command at
+ * fault is found and refused, so that it cannot block its sender's queue.
+ * @returns {Promise<{ outcomes: { commandId: string, refusal: object|null, receivedAt: number }[] }|{ refusal: object }>}
+ */
+export const applyCommandBatch = async (services, userId, commands) => {
+  try {
+    return await commitBatch(services, userId, commands, executeInIsolation);
+  } catch (error) {
+    if (commands.length === 0 || Object.values(TRANSIENT_STATUSES).includes(error.code)) throw error;
+    services.logger.error(`Commit failed: commandCount=${commands.length} firstId=${commands[0].id}`, error);
+  }
+  if (commands.length === 1) return commitBatch(services, userId, commands, () => INTERNAL_ERROR.refusal);
+
+  const middleIndex = Math.floor(commands.length / 2);
+  const firstReply = await applyCommandBatch(services, userId, commands.slice(0, middleIndex));
+  if (firstReply.refusal) return firstReply;
+  const secondReply = await applyCommandBatch(services, userId, commands.slice(middleIndex));
+  return secondReply.refusal ? secondReply : { outcomes: [...firstReply.outcomes, ...secondReply.outcomes] };
+};

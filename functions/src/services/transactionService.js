@@ -1,5 +1,6 @@
 import { createCachedReader } from './cachedReader.js';
 import { createUnitOfWork } from './unitOfWork.js';
+import { replaceLoneSurrogates } from './wellFormedText.js';
 
 const runTask = async (task, services) => {
   try {
@@ -21,7 +22,7 @@ export const runUnitOfWork = async (services, callback) => {
 
     const tasks = [];
     store.flushTo({
-      setRow: (collection, row) => transaction.setRow(collection, { ...row, updatedAt: now }),
+      setRow: (collection, row) => transaction.setRow(collection, replaceLoneSurrogates({ ...row, updatedAt: now })),
       incrementRow: (collection, row, amounts) =>
         transaction.incrementRow(collection, { ...row, updatedAt: now }, amounts),
       runAfterCommit: (task) => tasks.push(task),
