@@ -1,4 +1,5 @@
 import { useStore } from '@tanstack/react-form';
+import { saveDraft, sendDraft } from '../services/draftService';
 import { useSchemaForm } from './useSchemaForm';
 import { useServices } from './useServices';
 import { useSession } from './useSession';
@@ -19,18 +20,16 @@ export const useCommandForm = ({
 }) => {
   const { reportError } = useServices();
   const { sync, draftStore } = useSession();
-  const saveDraft = async (values) => {
-    if (draftKey) await draftStore.setState({ [draftKey]: values }).catch((error) => reportError(error, 'saveDraft'));
-  };
+  const context = { sync, draftStore, reportError };
+  const { sentCommandId, ...draft } = draftStore.getState()[draftKey] ?? {};
 
   return useSchemaForm({
     getSchema: (values) => schema ?? getDefinition(values).schema,
     toInput,
-    defaultValues: { ...defaultValues, ...draftStore.getState()[draftKey] },
-    onChange: saveDraft,
+    defaultValues: { ...defaultValues, ...draft },
+    onChange: (values) => draftKey && saveDraft(context, draftKey, values),
     onSubmit: async (payload, values) => {
-      await sync.send(getDefinition(values), payload);
-      await saveDraft(undefined);
+      await sendDraft(context, draftKey, getDefinition(values), payload);
       onSent(payload);
     },
   });

@@ -1,9 +1,12 @@
 import { getAccessKey } from '@mendward/domain';
 import pLimit from 'p-limit';
+import { deviceStorage } from '../store/deviceStorage';
 import { useAccountStore } from '../store/useAccountStore';
 import { usePreferencesStore } from '../store/usePreferencesStore';
 import { useSessionStore } from '../store/useSessionStore';
+import { createSaveScheduler } from '../utils/createSaveScheduler';
 import { callServer } from './callService';
+import { eraseOtherCaches } from './sync/cachePersistence';
 
 const RESUBSCRIBE_DELAY_MS = 5000;
 
@@ -24,8 +27,14 @@ export const createAccountService = ({ api, reportError, startSession }) => {
       if (accessKey) useSessionStore.setState({ session: await startSession(member) });
     });
 
+  // Every `setState` writes the whole account, so an empty one retries a write that failed.
+  const saveScheduler = createSaveScheduler({
+    save: () => useAccountStore.setState({}),
+    onError: (error) => reportError(error, 'saveAccount'),
+  });
+
   const updateAccount = (fields) =>
-    Promise.all([useAccountStore.setState(fields), reconcileSession()]).catch((error) =>
+    Promise.all([useAccountStore.setState(fields).catch(saveScheduler.schedule), reconcileSession()]).catch((error) =>
       reportError(error, 'updateAccount'),
     );
 
@@ -45,22 +54,40 @@ export const createAccountService = ({ api, reportError, startSession }) => {
   };
 
   const setUser = async (user) => {
+    if (useAccountStore.getState().isSigningOut) return;
     unsubscribeFromMembership();
     if (user?.id !== useAccountStore.getState().user?.id)
       await updateAccount({ user, member: null, isMembershipKnown: false });
     subscribeToMembership();
   };
 
+  const signOut = async () => {
+    // The session ends first, so that no listener outlives the credentials it was authorized with.
+    unsubscribeFromMembership();
+    await updateAccount({ user: null, member: null, isMembershipKnown: false, isSigningOut: true });
+    await api.signOut();
+    await updateAccount({ isSigningOut: false });
+  };
+
+  // A kill during sign-out, or on losing access, can leave the credentials or the cache behind.
+  const finishInterruptedSignOut = async () => {
+    const { isSigningOut, member } = useAccountStore.getState();
+    if (isSigningOut) await signOut();
+    await runExclusive(() => eraseOtherCaches(deviceStorage, member?.active ? member.id : null));
+  };
+
   const restoreAccount = async () => {
     await Promise.all([useAccountStore.persist.rehydrate(), usePreferencesStore.persist.rehydrate()]);
     await reconcileSession().catch((error) => reportError(error, 'restoreSession'));
     useSessionStore.setState({ isRestored: true });
+    await finishInterruptedSignOut().catch((error) => reportError(error, 'finishSignOut'));
     api.subscribeToUser(setUser);
   };
 
   const joinOrganization = async (functionName, input) => {
     const { member } = await callServer(api, functionName, input);
-    await updateAccount({ member, isMembershipKnown: true });
+    // The user may have signed out while the call was in flight.
+    if (member.id === useAccountStore.getState().user?.id) await updateAccount({ member, isMembershipKnown: true });
   };
 
   return {
@@ -69,14 +96,11 @@ export const createAccountService = ({ api, reportError, startSession }) => {
     requestCode: (email) => callServer(api, 'requestCode', { email }),
     verifyCode: async (email, code) => {
       const { token } = await callServer(api, 'verifyCode', { email, code });
+      await updateAccount({ isSigningOut: false });
       await api.signInWithToken(token);
     },
     createOrganization: (details) => joinOrganization('createOrganization', details),
     acceptInvite: (inviteId) => joinOrganization('acceptInvite', { inviteId }),
-    signOut: async () => {
-      // The session ends first, so that no listener outlives the credentials it was authorized with.
-      await setUser(null);
-      await api.signOut();
-    },
+    signOut,
   };
 };

@@ -35,8 +35,14 @@ export const createChunkedStorage = (storage) => {
       const generation = createId();
       const chunks = splitIntoChunks(value);
       const chunkKeys = chunks.map((_, index) => `${key}:${generation}:${index}`);
-      await Promise.all(chunks.map((chunk, index) => storage.setItem(chunkKeys[index], chunk)));
-      await storage.setItem(key, JSON.stringify(chunkKeys));
+      try {
+        for (const [index, chunk] of chunks.entries()) await storage.setItem(chunkKeys[index], chunk);
+        await storage.setItem(key, JSON.stringify(chunkKeys));
+      } catch (error) {
+        // On a nearly full disk, the chunks that did fit would take the space that is left.
+        await Promise.all(chunkKeys.map((chunkKey) => storage.removeItem(chunkKey)));
+        throw error;
+      }
       await removeChunks(key, chunkKeys);
     },
     removeItem: async (key) => {

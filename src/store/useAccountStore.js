@@ -7,4 +7,5 @@ export const useAccountStore = createPersistedStore(deviceStorage, getDeviceKey(
   user: null,
   member: null,
   isMembershipKnown: false,
+  isSigningOut: false,
 });

@@ -1,27 +1,31 @@
-import { MINUTE_MS } from '@mendward/domain';
-import { hashKey, notifyManager } from '@tanstack/react-query';
+import { notifyManager } from '@tanstack/react-query';
 import { createStore } from 'zustand';
-import { getQueryKey, mergeRows } from './rows';
+import { getQueryHash, getQueryKey, mergeRows } from './rows';
+import { getNewestUpdatedAt, getResumeQuery, setWatermark } from './watermarks';
 
 const RESUBSCRIBE_DELAY_MS = 15_000;
 
-// The newest `updatedAt` seen while every query was current. Incremental queries resume from it.
-const WATERMARK_KEY = ['watermark'];
-// `updatedAt` is a transaction's start time, so a row can be committed after rows with a later one.
-const WATERMARK_OVERLAP_MS = 5 * MINUTE_MS;
-
 /**
  * Keeps Firestore listeners and copies their rows into `queryClient`. The snapshots of one server change are
- * copied together, and `onChange` is then called once.
+ * copied together, and `onChange` is then called once. A subscription's `status` is "catchingUp", "current",
+ * "denied" or "failed".
  */
-export const createLiveQueries = ({ api, queryClient, onChange, onConnectionChange, reportError }) => {
+export const createLiveQueries = ({
+  api,
+  queryClient,
+  standingQueries,
+  hasWaitingCommands,
+  onChange,
+  onConnectionChange,
+  reportError,
+}) => {
   const subscriptions = new Map();
   const errorStore = createStore(() => ({}));
   let newestUpdatedAt = 0;
 
   const storeRows = (subscription) => {
     const { query, bufferedRows } = subscription;
-    newestUpdatedAt = bufferedRows.reduce((newest, row) => Math.max(newest, row.updatedAt), newestUpdatedAt);
+    newestUpdatedAt = Math.max(newestUpdatedAt, getNewestUpdatedAt(bufferedRows));
     queryClient.setQueryData(getQueryKey(query), (savedRows) => {
       if (!query.isIncremental || !savedRows) return bufferedRows;
       return bufferedRows.length === 0 ? savedRows : mergeRows([bufferedRows, savedRows]);
@@ -31,28 +35,30 @@ export const createLiveQueries = ({ api, queryClient, onChange, onConnectionChan
 
   const flushSnapshots = () => {
     const all = [...subscriptions.values()];
-    const areAllCurrent = all.every(({ isCurrent, isDenied }) => isCurrent || isDenied);
+    const hasStatus = (status) => all.some((subscription) => subscription.status === status);
+    // Queries catch up one at a time, and a command cannot be previewed over rows that hold part of its result.
+    if (hasStatus('catchingUp') && hasWaitingCommands()) return;
+
     // A receipt ends its command's preview, so it waits until every query has caught up with that command.
+    const isComplete = !hasStatus('catchingUp') && !hasStatus('failed');
     const ready = all.filter(
-      ({ query, bufferedRows }) => bufferedRows && (areAllCurrent || query.collection !== 'receipts'),
+      ({ query, bufferedRows }) => bufferedRows && (isComplete || query.collection !== 'receipts'),
     );
     if (ready.length === 0) return;
 
     notifyManager.batch(() => ready.forEach(storeRows));
-    if (areAllCurrent) queryClient.setQueryData(WATERMARK_KEY, (saved = 0) => Math.max(saved, newestUpdatedAt));
+    for (const { query } of all) {
+      if (isComplete && query.isIncremental) setWatermark(queryClient, query, newestUpdatedAt);
+    }
     onChange();
-  };
-
-  const getServerQuery = (query) => {
-    const watermark = queryClient.getQueryData(WATERMARK_KEY);
-    if (!query.isIncremental || !watermark || !queryClient.getQueryData(getQueryKey(query))) return query;
-    return { ...query, where: [...query.where, ['updatedAt', '>', watermark - WATERMARK_OVERLAP_MS]] };
   };
 
   const startListener = (subscription) => {
     const { query, hash } = subscription;
     const handleResult = ({ rows, isCurrent }) => {
-      subscription.isCurrent = isCurrent;
+      // Whatever made other listeners fail, such as an expired token, may be over.
+      if (isCurrent && subscription.status !== 'current') restartListeners(({ status }) => status === 'failed');
+      subscription.status = isCurrent ? 'current' : 'catchingUp';
       // Rows are archived, never deleted, so a document's empty snapshot does not replace its saved row.
       const isEmptyDocument = Boolean(query.id) && rows.length === 0;
       if (isCurrent && !isEmptyDocument) subscription.bufferedRows = rows;
@@ -60,20 +66,25 @@ export const createLiveQueries = ({ api, queryClient, onChange, onConnectionChan
       if (query.collection === 'receipts') onConnectionChange(isCurrent);
     };
     const handleError = (error) => {
-      subscription.isCurrent = false;
-      subscription.isDenied = error.code === 'permission-denied';
-      // Rules deny a document that is missing or no longer the member's to read.
-      if (subscription.isDenied && query.id) subscription.bufferedRows = [];
+      const isDenied = error.code === 'permission-denied';
+      // Rules deny what is missing or no longer the member's to read. A standing query is always theirs to read
+      // until their membership says otherwise, so its denial is a failure, and its saved rows stay.
+      subscription.status = isDenied && !standingQueries.includes(query) ? 'denied' : 'failed';
+      if (subscription.status === 'denied' && query.id) subscription.bufferedRows = [];
       else errorStore.setState({ [hash]: error });
-      if (!subscription.isDenied) reportError(error, `listen:${query.collection}`);
+      if (!isDenied) reportError(error, `listen:${query.collection}`);
 
       const timer = setTimeout(() => startListener(subscription), RESUBSCRIBE_DELAY_MS);
       subscription.stopListener = () => clearTimeout(timer);
       flushSnapshots();
     };
     subscription.stopListener?.();
-    subscription.stopListener = api.subscribeToQuery(getServerQuery(query), handleResult, handleError);
+    subscription.status = 'catchingUp';
+    const serverQuery = query.isIncremental ? getResumeQuery(queryClient, query) : query;
+    subscription.stopListener = api.subscribeToQuery(serverQuery, handleResult, handleError);
   };
+
+  const restartListeners = (predicate) => [...subscriptions.values()].filter(predicate).forEach(startListener);
 
   const unsubscribeFromSync = api.subscribeToSnapshotsInSync(flushSnapshots);
 
@@ -82,7 +93,7 @@ export const createLiveQueries = ({ api, queryClient, onChange, onConnectionChan
     errorStore,
     /** Subscribes to `query`, sharing one listener among subscribers. Returns a function that unsubscribes. */
     subscribe: (query) => {
-      const hash = hashKey(getQueryKey(query));
+      const hash = getQueryHash(query);
       if (!subscriptions.has(hash)) {
         subscriptions.set(hash, { query, hash, subscriberCount: 0 });
         startListener(subscriptions.get(hash));
@@ -94,11 +105,13 @@ export const createLiveQueries = ({ api, queryClient, onChange, onConnectionChan
         if (subscription.subscriberCount > 0) return;
         subscription.stopListener();
         subscriptions.delete(hash);
+        // Buffered rows may have been waiting for this query. Deferred, because `onChange` can be the caller.
+        Promise.resolve().then(flushSnapshots);
       };
     },
-    isSubscribed: (queryKey) => subscriptions.has(hashKey(queryKey)),
-    retryFailed: () =>
-      [...subscriptions.values()].filter(({ hash }) => errorStore.getState()[hash]).forEach(startListener),
+    /** Takes a query of the React Query cache. */
+    isSubscribed: ({ queryHash }) => subscriptions.has(queryHash),
+    retryFailed: () => restartListeners(({ hash }) => errorStore.getState()[hash]),
     stop: () => {
       unsubscribeFromSync();
       subscriptions.forEach((subscription) => subscription.stopListener());

@@ -2,23 +2,16 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand';
 import { getUserKey } from '../../config/storageKeys';
 import { createId } from '../../utils/createId';
-
-/**
- * @typedef {object} OutboxEntry
- * @property {{ id: string, orgId: string, type: string, payload: object, at: number }} command
- * @property {number} sequence Position in the queue.
- * @property {number|null} receivedAt The server's time of receipt, once it has replied.
- * @property {{ code: string, message: string }|null} refusal
- */
+import { parseEntry, serializeEntry } from './outboxEntry';
 
 /** True until the server has replied to the entry's command. */
 export const isUnsent = (entry) => entry.receivedAt === null;
 
-const sortEntries = (entries) => entries.sort((first, second) => first.sequence - second.sequence);
+const indexEntries = (entries) => new Map(entries.map((entry) => [entry.command.id, entry]));
 
 /**
  * One user's durable queue of commands, with one storage key per command.
- * @param {() => Promise<void>} options.freeSpace Called when a write fails, before it is tried once more.
+ * @param {() => Promise<void>} options.freeSpace Called when a command cannot be stored, before one more try.
  */
 export const createOutbox = ({ member, storage, clock, freeSpace }) => {
   const keyPrefix = getUserKey(member.id, 'outbox:');
@@ -26,66 +19,83 @@ export const createOutbox = ({ member, storage, clock, freeSpace }) => {
   const runExclusive = pLimit(1);
 
   const getEntries = () => store.getState().entries;
-  const getOtherEntries = (entries) => {
-    const keys = new Set(entries.map((entry) => entry.key));
-    return getEntries().filter((entry) => !keys.has(entry.key));
+  const updateEntries = ({ changed = [], removed = [] }) => {
+    if (changed.length + removed.length === 0) return;
+    const entriesById = indexEntries([...getEntries(), ...changed]);
+    removed.forEach((entry) => entriesById.delete(entry.command.id));
+    store.setState({ entries: [...entriesById.values()].sort((first, second) => first.sequence - second.sequence) });
   };
-  // The device time orders two browser tabs; the counter keeps the order if that time jumps back.
-  const getNextSequence = () => Math.max((getEntries().at(-1)?.sequence ?? 0) + 1, Date.now());
 
-  const writeEntry = async ({ key, ...entry }) => {
-    const value = JSON.stringify(entry);
+  const readEntry = async (key) => {
+    const value = await storage.getItem(key);
+    return value === null ? null : parseEntry(key, value);
+  };
+  // False once another browser tab, or an earlier tap, has removed or requeued the entry.
+  const isStored = async (entry) => (await readEntry(entry.key))?.command.id === entry.command.id;
+
+  const storeCommand = async (key, command) => {
+    // The device time orders two browser tabs; the counter keeps the order if that time jumps back.
+    const sequence = Math.max((getEntries().at(-1)?.sequence ?? 0) + 1, Date.now());
+    const value = serializeEntry({ command, sequence, receivedAt: null, refusal: null });
     try {
       await storage.setItem(key, value);
     } catch {
       await freeSpace();
       await storage.setItem(key, value);
     }
+    return parseEntry(key, value);
   };
 
-  const saveEntries = async (entries) => {
-    await Promise.all(entries.map(writeEntry));
-    store.setState({ entries: sortEntries([...getOtherEntries(entries), ...entries]) });
+  const storeOutcome = async (entry) => {
+    if (await isStored(entry)) await storage.setItem(entry.key, serializeEntry(entry));
   };
-
-  const appendCommand = (key, command) =>
-    runExclusive(() => saveEntries([{ key, command, sequence: getNextSequence(), receivedAt: null, refusal: null }]));
 
   return {
     store,
     getEntries,
-    /** Rereads the stored queue, which another browser tab may have changed. */
+    /**
+     * Rereads the stored queue, which another browser tab may have changed. A command that the other tab has
+     * settled stays in this one until its own cache has the result.
+     */
     reload: () =>
       runExclusive(async () => {
-        const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
-        const values = await Promise.all(keys.map((key) => storage.getItem(key)));
-        const entries = keys.flatMap((key, index) => (values[index] ? [{ key, ...JSON.parse(values[index]) }] : []));
-        store.setState({ entries: sortEntries(entries) });
+        // Only a refused entry's key can come to hold another command, so the others are not read again.
+        const skippedKeys = new Set(getEntries().flatMap((entry) => (entry.refusal ? [] : [entry.key])));
+        const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix) && !skippedKeys.has(key));
+        const storedById = indexEntries((await Promise.all(keys.map(readEntry))).filter(Boolean));
+        const knownById = indexEntries(getEntries());
+        updateEntries({
+          changed: [...storedById.values()].filter((entry) => !knownById.has(entry.command.id)),
+          removed: getEntries().filter((entry) => entry.refusal && !storedById.has(entry.command.id)),
+        });
       }),
     /** Resolves once the command is stored. Rejects, leaving the queue unchanged, if it cannot be. */
-    enqueue: (type, payload) => {
-      const command = { id: createId(), orgId: member.orgId, type, payload, at: clock.now() };
-      return appendCommand(keyPrefix + command.id, command);
+    enqueue: (type, payload, id = createId()) => {
+      const command = { id, orgId: member.orgId, type, payload, at: clock.now() };
+      return runExclusive(async () => updateEntries({ changed: [await storeCommand(keyPrefix + id, command)] }));
     },
     /** Queues a refused command again. It needs a new id, because the old one has a receipt. */
-    requeue: (entry) => appendCommand(entry.key, { ...entry.command, id: createId() }),
+    requeue: (entry) =>
+      runExclusive(async () => {
+        const command = { ...entry.command, id: createId() };
+        const changed = (await isStored(entry)) ? [await storeCommand(entry.key, command)] : [];
+        updateEntries({ changed, removed: [entry] });
+      }),
     /** Records replies or receipts, each `{ commandId, receivedAt, refusal }`. */
     recordOutcomes: (outcomes) =>
       runExclusive(async () => {
-        const unsentById = new Map(
-          getEntries()
-            .filter(isUnsent)
-            .map((entry) => [entry.command.id, entry]),
-        );
+        const unsentById = indexEntries(getEntries().filter(isUnsent));
         const answered = outcomes
           .filter(({ commandId }) => unsentById.has(commandId))
           .map(({ commandId, receivedAt, refusal }) => ({ ...unsentById.get(commandId), receivedAt, refusal }));
-        if (answered.length > 0) await saveEntries(answered);
+        // A full disk must not stop the queue. After a restart, the server repeats an outcome that was not stored.
+        await Promise.allSettled(answered.map(storeOutcome));
+        updateEntries({ changed: answered });
       }),
     remove: (entries) =>
       runExclusive(async () => {
-        await Promise.all(entries.map((entry) => storage.removeItem(entry.key)));
-        store.setState({ entries: getOtherEntries(entries) });
+        await Promise.all(entries.map(async (entry) => (await isStored(entry)) && storage.removeItem(entry.key)));
+        updateEntries({ removed: entries });
       }),
   };
 };

@@ -1,7 +1,8 @@
 import { MAX_BATCH_SIZE } from '@mendward/domain';
 import { isUnsent } from './outbox';
 
-const MAX_BATCH_LENGTH = 1_000_000;
+// Small enough to upload within the call's timeout on a 2G connection.
+const MAX_BATCH_LENGTH = 100_000;
 const FIRST_RETRY_DELAY_MS = 500;
 const MAX_RETRY_DELAY_MS = 8000;
 
@@ -18,7 +19,7 @@ const selectBatch = (entries) => {
 
 /** Sends the outbox in order, one batch at a time, and retries without limit until each command has a reply. */
 export const createOutboxSender = ({ member, api, outbox, clock, onReply }) => {
-  let isSending = false;
+  let activeRun = null;
   let isStopped = false;
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
   let retryTimer;
@@ -35,25 +36,33 @@ export const createOutboxSender = ({ member, api, outbox, clock, onReply }) => {
     onReply();
   };
 
-  const flush = async () => {
-    if (isSending || isStopped) return;
-    isSending = true;
+  const startRun = async () => {
+    if (isStopped) return;
+    const run = Symbol('run');
+    activeRun = run;
     clearTimeout(retryTimer);
     try {
       await outbox.reload();
-      while (!isStopped && outbox.getEntries().some(isUnsent)) await sendBatch(selectBatch(outbox.getEntries()));
+      while (activeRun === run && outbox.getEntries().some(isUnsent)) await sendBatch(selectBatch(outbox.getEntries()));
       retryDelayMs = FIRST_RETRY_DELAY_MS;
     } catch {
       // The outcome is unknown. Resending is safe, because the server answers a repeat from its receipt.
-      if (!isStopped) retryTimer = setTimeout(flush, retryDelayMs);
+      if (activeRun === run) retryTimer = setTimeout(startRun, retryDelayMs);
       retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
-    } finally {
-      isSending = false;
     }
+    if (activeRun === run) activeRun = null;
   };
 
   return {
-    flush,
+    /** Starts sending, unless a batch is already in flight. */
+    flush: () => {
+      if (!activeRun) startRun();
+    },
+    /** Starts sending without waiting for a batch in flight, which may be hanging on a dead connection. */
+    restart: () => {
+      retryDelayMs = FIRST_RETRY_DELAY_MS;
+      startRun();
+    },
     /** Sends an empty batch, which also measures the clock offset. Resolves to whether the server replied. */
     probeServer: () =>
       sendBatch([]).then(
@@ -62,6 +71,7 @@ export const createOutboxSender = ({ member, api, outbox, clock, onReply }) => {
       ),
     stop: () => {
       isStopped = true;
+      activeRun = null;
       clearTimeout(retryTimer);
     },
   };

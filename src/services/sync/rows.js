@@ -1,7 +1,20 @@
+import { matchesFilters } from '@mendward/domain';
+import { hashKey } from '@tanstack/react-query';
+
 const indexesByRows = new WeakMap();
+const hashesByQuery = new WeakMap();
 
 /** Returns the React Query key under which a live query's rows are cached. */
 export const getQueryKey = (query) => [query.collection, query];
+
+/** Returns the hash of a live query's key. It is computed once per query object. */
+export const getQueryHash = (query) => {
+  if (!hashesByQuery.has(query)) hashesByQuery.set(query, hashKey(getQueryKey(query)));
+  return hashesByQuery.get(query);
+};
+
+/** Returns a live query's cached rows, or undefined before its first result. */
+export const getCachedRows = (queryClient, query) => queryClient.getQueryCache().get(getQueryHash(query))?.state.data;
 
 /** Returns `rows` as a map by id. The map is built once per array. */
 export const indexRows = (rows) => {
@@ -18,6 +31,14 @@ export const findCachedRow = (queryClient, collection, id, predicate) =>
     .getQueriesData({ queryKey: [collection], predicate })
     .map(([, rows]) => rows && indexRows(rows).get(id))
     .reduce(selectNewer, undefined);
+
+/** True when `row` would be in the cached result of one of `queries` but is not, so it has changed since. */
+export const isStaleRow = (queryClient, queries, row) =>
+  queries.some((query) => {
+    if (query.id || query.limit || !matchesFilters(row, query.where)) return false;
+    const rows = getCachedRows(queryClient, query);
+    return rows !== undefined && !indexRows(rows).has(row.id);
+  });
 
 /** Merges query results by id, keeping the newest version of each row, then lays `previewRows` over them. */
 export const mergeRows = (rowLists, previewRows) => {

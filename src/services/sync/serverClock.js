@@ -4,7 +4,7 @@ const OFFSET_KEY = getDeviceKey('clockOffset');
 
 /** Returns a clock that corrects the device's time by the last measured offset from the server's. */
 export const loadServerClock = async (storage) => {
-  let offsetMs = Number(await storage.getItem(OFFSET_KEY));
+  let offsetMs = Number(await storage.getItem(OFFSET_KEY)) || 0;
   const toServerTime = (deviceTime) => deviceTime + offsetMs;
 
   return {
@@ -15,7 +15,8 @@ export const loadServerClock = async (storage) => {
       const receivedAt = Date.now();
       if (toServerTime(sentAt) <= serverTime && serverTime <= toServerTime(receivedAt)) return;
       offsetMs = serverTime - receivedAt;
-      await storage.setItem(OFFSET_KEY, String(offsetMs));
+      // An offset that cannot be stored is measured again at the next start.
+      await storage.setItem(OFFSET_KEY, String(offsetMs)).catch(() => {});
     },
   };
 };

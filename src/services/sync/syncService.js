@@ -1,17 +1,18 @@
 import { getStandingQueries, parseInput, replayCommands } from '@mendward/domain';
 import { QueryClient } from '@tanstack/react-query';
 import { createStore } from 'zustand';
+import { createSaveScheduler } from '../../utils/createSaveScheduler';
 import { UserError } from '../../utils/errors';
+import { evictUnusedQueries } from './cacheEviction';
 import { createCachePersistence } from './cachePersistence';
 import { createDetailSubscriptions } from './detailSubscriptions';
 import { createLiveQueries } from './liveQueries';
-import { createOutbox } from './outbox';
+import { createOutbox, isUnsent } from './outbox';
 import { createOutboxSender } from './outboxSender';
 import { partitionEntries } from './receipts';
-import { findCachedRow, getQueryKey, mergeRows } from './rows';
+import { findCachedRow, getCachedRows, isStaleRow, mergeRows } from './rows';
 import { loadServerClock } from './serverClock';
 
-const SAVE_DELAY_MS = 300;
 const QUERY_DEFAULTS = { gcTime: Infinity, structuralSharing: false, retry: false, networkMode: 'always' };
 
 /**
@@ -24,71 +25,79 @@ export const startSync = async (member, { api, storage, reportError }) => {
   const viewStore = createStore(() => ({ preview: {} }));
   const connectionStore = createStore(() => ({ status: 'connecting' }));
   const settleListeners = new Set();
-  let saveTimer = null;
   let isStopped = false;
 
   const getQueries = (collection) => standingQueries.filter((query) => query.collection === collection);
   const getRows = (collection) =>
     mergeRows(
-      getQueries(collection).map((query) => queryClient.getQueryData(getQueryKey(query))),
+      getQueries(collection).map((query) => getCachedRows(queryClient, query)),
       viewStore.getState().preview[collection],
     );
 
-  const getLiveRow = (collection, id) =>
-    findCachedRow(queryClient, collection, id, ({ queryKey }) => liveQueries.isSubscribed(queryKey));
+  const getLiveRow = (collection, id) => findCachedRow(queryClient, collection, id, liveQueries.isSubscribed);
+  // The result of a screen that has closed is no longer updated, so the standing queries can contradict it.
+  const getSavedRow = (collection, id) => {
+    const row = findCachedRow(queryClient, collection, id);
+    return row && !getLiveRow(collection, id) && isStaleRow(queryClient, getQueries(collection), row) ? undefined : row;
+  };
   const partitionOutbox = () =>
     partitionEntries(outbox.getEntries(), { receipts: getRows('receipts'), member, getLiveRow });
 
   const updateView = () => {
     if (isStopped) return;
     const commands = partitionOutbox().waiting.map((entry) => entry.command);
-    viewStore.setState({
-      preview: replayCommands(commands, member, (collection, id) => findCachedRow(queryClient, collection, id)),
-    });
+    viewStore.setState({ preview: replayCommands(commands, member, getSavedRow) });
     updateDetailSubscriptions(getRows('tickets'), outbox.getEntries());
   };
 
   // A command leaves the outbox only after a cache that includes its result has been saved.
   const saveAndSettle = async () => {
-    saveTimer = null;
     await outbox.recordOutcomes(getRows('receipts'));
     if (isStopped) return;
-    const settled = partitionOutbox().reflected;
+    // An entry that is still unsent has a receipt that arrived during the write above, and may be a refusal.
+    const settled = partitionOutbox().reflected.filter((entry) => !isUnsent(entry));
+    evictUnusedQueries(queryClient, liveQueries.isSubscribed);
     await persistence.save();
-    if (settled.length === 0) return;
     await Promise.all([...settleListeners].flatMap((listener) => settled.map((entry) => listener(entry.command))));
     await outbox.remove(settled);
   };
-
-  const scheduleSave = () => {
-    if (isStopped) return;
-    saveTimer ??= setTimeout(() => saveAndSettle().catch((error) => reportError(error, 'saveCache')), SAVE_DELAY_MS);
-  };
+  const saveScheduler = createSaveScheduler({
+    save: saveAndSettle,
+    onError: (error) => reportError(error, 'saveCache'),
+  });
 
   const reconnectIfOffline = () => {
     if (connectionStore.getState().status === 'offline') api.reconnect();
   };
-  const setOnline = (isOnline) => connectionStore.setState({ status: isOnline ? 'online' : 'offline' });
+  const setOnline = (isOnline) => {
+    // The OS reports nothing when a connected network starts to reach the server again.
+    if (isOnline && connectionStore.getState().status === 'offline') sender.restart();
+    connectionStore.setState({ status: isOnline ? 'online' : 'offline' });
+  };
 
   const clock = await loadServerClock(storage);
   const liveQueries = createLiveQueries({
     api,
     queryClient,
+    standingQueries,
     reportError,
+    hasWaitingCommands: () => outbox.getEntries().some((entry) => !entry.refusal),
     onChange: updateView,
     onConnectionChange: setOnline,
   });
-  const persistence = createCachePersistence({ member, queryClient, storage, isSubscribed: liveQueries.isSubscribed });
-  const outbox = createOutbox({ member, storage, clock, freeSpace: persistence.erase });
+  const persistence = createCachePersistence({ member, queryClient, storage });
+  const freeSpace = () => persistence.erase().finally(saveScheduler.schedule);
+  const outbox = createOutbox({ member, storage, clock, freeSpace });
   const sender = createOutboxSender({ member, api, outbox, clock, onReply: reconnectIfOffline });
   const updateDetailSubscriptions = createDetailSubscriptions(member, liveQueries);
 
   await Promise.all([persistence.restore(), outbox.reload()]);
   queryClient.getQueryCache().subscribe(({ action }) => {
-    if (action?.type === 'success') scheduleSave();
+    if (action?.type === 'success') saveScheduler.schedule();
   });
   standingQueries.forEach(liveQueries.subscribe);
   outbox.store.subscribe(updateView);
+  viewStore.subscribe(saveScheduler.schedule);
   updateView();
   sender.flush();
   sender.probeServer();
@@ -105,11 +114,11 @@ export const startSync = async (member, { api, storage, reportError }) => {
     getQueries,
     getRows,
     probeServer: sender.probeServer,
-    /** Stores a command and resolves without waiting for the network. */
-    send: async (definition, payload) => {
+    /** Stores a command and resolves without waiting for the network. `commandId` defaults to a new id. */
+    send: async (definition, payload, commandId) => {
       const { data, refusal } = parseInput(definition.schema, payload);
       if (refusal) throw new UserError(refusal.message);
-      await outbox.enqueue(definition.type, data);
+      await outbox.enqueue(definition.type, data, commandId);
       sender.flush();
     },
     resend: async (entry) => {
@@ -122,12 +131,12 @@ export const startSync = async (member, { api, storage, reportError }) => {
     resume: () => {
       reconnectIfOffline();
       liveQueries.retryFailed();
-      sender.flush();
+      sender.restart();
     },
     /** Stops syncing and erases the cache. The outbox stays for this user's next session. */
     stop: async () => {
       isStopped = true;
-      clearTimeout(saveTimer);
+      saveScheduler.stop();
       sender.stop();
       liveQueries.stop();
       queryClient.clear();
