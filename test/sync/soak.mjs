@@ -1,0 +1,54 @@
+// Runs the sync simulation on every core. Usage: npm run soak -- [--schedules 10000] [--seed 1]
+import { availableParallelism } from 'node:os';
+import { parseArgs } from 'node:util';
+import { isMainThread, parentPort, Worker, workerData } from 'node:worker_threads';
+import fc from 'fast-check';
+import { createScheduleCompany, runSchedule } from './support/runSchedule.mjs';
+import { scheduleArbitrary } from './support/schedule.mjs';
+
+// Each batch has its own seed, so a failure replays alone, on any number of cores.
+const BATCH_SIZE = 100;
+
+const runBatches = async (seeds) => {
+  const company = await createScheduleCompany();
+  for (const seed of seeds) {
+    const receipts = [];
+    const property = fc.asyncProperty(scheduleArbitrary, async (schedule) => {
+      receipts.push(...(await runSchedule(company, schedule)));
+    });
+    const result = await fc.check(property, { seed, numRuns: BATCH_SIZE, includeErrorInReport: true });
+    if (result.failed) {
+      const replayCommand = `npm run soak -- --schedules ${BATCH_SIZE} --seed ${seed}`;
+      throw new Error(`${fc.defaultReportMessage(result)}\nReplay with: ${replayCommand}`);
+    }
+    const refusalCount = receipts.filter(({ refusal }) => refusal).length;
+    parentPort.postMessage({ scheduleCount: result.numRuns, commandCount: receipts.length, refusalCount });
+  }
+};
+
+const startWorkers = () => {
+  const { values } = parseArgs({
+    options: { schedules: { type: 'string', default: '10000' }, seed: { type: 'string', default: '1' } },
+  });
+  const seeds = Array.from({ length: Math.ceil(values.schedules / BATCH_SIZE) }, (_, i) => Number(values.seed) + i);
+  const workerCount = Math.min(availableParallelism(), seeds.length);
+  const totals = { scheduleCount: 0, commandCount: 0, refusalCount: 0 };
+
+  const reportProgress = (counts) => {
+    for (const name of Object.keys(totals)) totals[name] += counts[name];
+    const { scheduleCount, commandCount, refusalCount } = totals;
+    if (scheduleCount % 1000 !== 0 && scheduleCount < seeds.length * BATCH_SIZE) return;
+    const seconds = Math.round(process.uptime());
+    console.log(`${scheduleCount} schedules passed: ${commandCount} commands, ${refusalCount} refused, ${seconds} s`);
+  };
+
+  for (let workerIndex = 0; workerIndex < workerCount; workerIndex += 1) {
+    new Worker(new URL(import.meta.url), {
+      workerData: seeds.filter((_, index) => index % workerCount === workerIndex),
+      resourceLimits: { maxYoungGenerationSizeMb: 192 },
+    }).on('message', reportProgress);
+  }
+};
+
+if (isMainThread) startWorkers();
+else await runBatches(workerData);
