@@ -2,6 +2,8 @@
 // Every coordinate is a world pixel at the current zoom, as in protomaps-leaflet's own layout.
 import { bounds as createBounds } from 'leaflet';
 
+const PIN_NAME_RADIUS = 24;
+
 let layout = null;
 
 const measureElements = (map, selector) => {
@@ -45,8 +47,11 @@ export const placeFirstVisible = (...symbolizers) => ({
 export const placeAtCoveringPin = (symbolizer) => ({
   place: (context, [[point]], feature) => {
     const pin = layout.pins.find((candidate) => candidate.pad(0.2).contains([point.x, point.y]));
-    const labels = pin && symbolizer.place(context, [[pin.getCenter()]], feature);
+    if (!pin) return undefined;
+    // The anchor must be protomaps-leaflet's Point class, not Leaflet's.
+    const anchor = Object.assign(point.clone(), pin.getCenter());
+    const labels = symbolizer.place(context, [[anchor]], feature);
     // One name per pin, since a second would read as lying on that side of the first.
-    return labels?.map((label) => ({ ...label, deduplicationKey: 'pin', deduplicationDistance: 1 }));
+    return labels?.map((label) => ({ ...label, deduplicationKey: 'pin', deduplicationDistance: PIN_NAME_RADIUS }));
   },
 });
