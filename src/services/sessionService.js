@@ -1,8 +1,7 @@
 import { getAccessKey } from '@mendward/domain';
-import { getUserKey } from '../config/storageKeys';
-import { createPersistedStore } from '../store/createPersistedStore';
 import { startAlerts } from './alertService';
 import { watchConnectivity } from './connectivityService';
+import { discardSentDrafts, loadDraftStore } from './draftService';
 import { startLocationSharing } from './location/locationService';
 import { preloadMapAssets } from './map/mapAssets';
 import { startDownloads } from './media/downloadService';
@@ -12,8 +11,8 @@ import { startSync } from './sync/syncService';
 
 /** Starts everything that runs for one member with one level of access. `end` stops it and erases the cache. */
 export const startSession = async (member, services) => {
-  const draftStore = createPersistedStore(services.storage, getUserKey(member.id, 'drafts'), {});
-  const [sync] = await Promise.all([startSync(member, services), draftStore.persist.rehydrate()]);
+  const [sync, draftStore] = await Promise.all([startSync(member, services), loadDraftStore(member, services)]);
+  await discardSentDrafts({ ...services, sync, draftStore });
   const uploads = await startUploads(member, sync, services);
   const downloads = startDownloads(member, sync, services);
   const alerts = startAlerts(member, sync, services);
