@@ -125,3 +125,16 @@ test('a machine’s change is fetched again after another tab has saved an older
   await waitForSync();
   assert.equal(getShownRows('machines').find(({ id }) => id === machine.id).location, 'Theatre');
 });
+
+test('two tabs that save the same change leave a readable cache', async () => {
+  const { manager, addSyncedDevice, sendTicket, runFor, waitFor } = await startScenario('nurse');
+  const firstTab = await addSyncedDevice(manager, { platform: 'web' });
+  const secondTab = await addSyncedDevice(manager, { platform: 'web', disk: firstTab.disk });
+  for (const tab of [firstTab, secondTab]) tab.storageLatencyMs = 1000;
+  await sendTicket();
+  await runFor(MINUTE_MS);
+
+  firstTab.setNetwork('offline');
+  await waitFor(firstTab.launch());
+  assert.equal(firstTab.session.sync.getRows('tickets').length, 2);
+});

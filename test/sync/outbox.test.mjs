@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { acceptJob, cancelTicket, commentOnTicket, confirmTicket, holdJob } from '@mendward/domain';
+import { acceptJob, cancelTicket, commentOnTicket, confirmTicket, holdJob, MINUTE_MS } from '@mendward/domain';
 import { startScenario } from './support/scenario.mjs';
 
 const CORRUPTIONS = {
@@ -62,15 +62,31 @@ test('a refusal is still shown after a restart without signal', async () => {
   assert.equal(getOutboxEntries()[0].refusal.code, 'invalid_transition');
 });
 
+test('a refusal whose receipt arrives while an earlier outcome is being stored is shown', async () => {
+  const { device, server, nurse, ticket, send, sendComment, runFor, getOutboxEntries } = await startScenario('nurse');
+  device.callFaults.push('dropRequest');
+  await sendComment('Bay 2');
+  await send(confirmTicket, { ticketId: ticket.id });
+
+  device.storageLatencyMs = 2000;
+  for (const { command } of getOutboxEntries()) {
+    await server.handleCall({ name: 'applyCommands', data: { userId: nurse.id, commands: [command] }, user: nurse });
+    await runFor(1000);
+  }
+  await runFor(MINUTE_MS);
+  assert.equal(getOutboxEntries()[0]?.refusal.code, 'invalid_transition');
+});
+
 test('Retry in two browser tabs sends a refused command once more, not twice', async () => {
   const scenario = await startScenario('nurse', { platform: 'web' });
   const { device, server, nurse, ticket, send, addSyncedDevice, waitFor, waitForSync } = scenario;
   await send(confirmTicket, { ticketId: ticket.id });
   const secondTab = await addSyncedDevice(nurse, { platform: 'web', disk: device.disk });
 
-  for (const { session } of [device, secondTab])
+  for (const { session } of [device, secondTab]) {
     await waitFor(session.sync.resend(session.sync.outbox.getEntries()[0]));
-  await waitForSync();
+    await waitForSync();
+  }
   assert.equal(server.committedReceipts.length, 2);
 });
 

@@ -43,3 +43,11 @@ for (const writeCount of [1, 2, 3, 4, 5]) {
     assert.deepEqual([Boolean(device.session), device.disk.authUser, getStoredKeys(':cache:')], [false, null, []]);
   });
 }
+
+test('a company that is created after its founder has signed out starts no session', async () => {
+  const { createUser, addSyncedDevice, waitFor } = await startScenario('nurse');
+  const device = await addSyncedDevice(await createUser({}));
+  const details = { name: 'Lakeside Service', timeZone: 'UTC', displayName: 'Fay Founder' };
+  await waitFor(Promise.all([device.account.createOrganization(details), device.account.signOut()]));
+  assert.equal(device.session, null);
+});

@@ -20,7 +20,7 @@ export const createSimulatedStorage = ({ random }, device, appProcess) => {
   let lastOperation = Promise.resolve();
 
   const enqueueOperation = (runOperation) => {
-    const latencyMs = random.nextInt(0, 49) === 0 ? random.nextInt(50, 400) : 1;
+    const latencyMs = random.nextInt(0, 49) === 0 ? random.nextInt(50, 400) : device.storageLatencyMs;
     const operation = lastOperation.then(() => appProcess.sleep(latencyMs)).then(runOperation);
     lastOperation = operation.catch(() => {});
     return operation;
