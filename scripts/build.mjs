@@ -50,9 +50,12 @@ const checkAndroidBundleSize = () => {
   console.log(`Android bundle: ${(size / 1e6).toFixed(2)} MB. No development code in dist/ or functions/.`);
 };
 
+// The Hermes compiler has no build for Linux on Arm.
+const bytecodeFlag = process.platform === 'linux' && process.arch === 'arm64' ? '--no-bytecode' : '';
+
 rmSync('dist', { recursive: true, force: true });
 // --clear: Metro's cache holds modules with the previous build's EXPO_PUBLIC_ values inlined.
-execSync(`expo export --platform all --source-maps --no-bytecode --clear --output-dir ${APP_DIRECTORY}`, {
+execSync(`expo export --platform all --source-maps ${bytecodeFlag} --clear --output-dir ${APP_DIRECTORY}`, {
   stdio: 'inherit',
 });
 moveSourceMaps();

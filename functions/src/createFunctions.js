@@ -20,18 +20,29 @@ import { createFirestoreDatabase } from './services/firestoreDatabase.js';
  * @property {{ error: Function }} logger
  */
 
-/** Builds every Cloud Function, by name, around the adapters that the entry point provides. */
-export const createFunctions = ({ mailer, push, clock, runtimeOptions = {} }) => {
+// Google's front end appends the caller's address. Earlier entries, which `request.ip` uses, come from the caller.
+const getCallerAddress = (request) => request.get('x-forwarded-for')?.split(',').at(-1).trim();
+
+/**
+ * Builds every Cloud Function, by name, around the adapters that the entry point provides. `runtimeOptions` apply to
+ * all of them, and `optionsByName` to single callables.
+ */
+export const createFunctions = ({ mailer, push, clock, runtimeOptions, optionsByName = {} }) => {
   const app = initializeApp();
   const database = createFirestoreDatabase(getFirestore(app));
   const services = { database, auth: getAuth(app), mailer, push, clock, logger };
 
   const callables = Object.entries(CONTROLLERS).map(([name, controller]) => [
     name,
-    onCall({ ...runtimeOptions, ...controller.runtimeOptions }, ({ data, auth, rawRequest }) => {
-      const user = auth ? { id: auth.uid, email: auth.token.email, isEmailVerified: auth.token.email_verified } : null;
-      return runController(controller, { data, user, ipAddress: rawRequest.ip }, services);
-    }),
+    onCall(
+      { ...runtimeOptions, ...controller.runtimeOptions, ...optionsByName[name] },
+      ({ data, auth, rawRequest }) => {
+        const user = auth
+          ? { id: auth.uid, email: auth.token.email, isEmailVerified: auth.token.email_verified }
+          : null;
+        return runController(controller, { data, user, ipAddress: getCallerAddress(rawRequest) }, services);
+      },
+    ),
   ]);
   const schedules = Object.entries(SCHEDULED_JOBS).map(([name, job]) => [
     name,

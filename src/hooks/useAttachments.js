@@ -5,6 +5,7 @@ import { getDownloadPath, getUploadPath } from '../services/media/mediaPaths';
 import { getAssetKind, importAsset, pickAssets } from '../services/media/pickerService';
 import { UserError } from '../utils/errors';
 import { useAction } from './useAction';
+import { runFormTask } from './useSchemaForm';
 import { useServices } from './useServices';
 import { useMember, useSession } from './useSession';
 import { useIsOffline } from './useSyncStatus';
@@ -53,25 +54,27 @@ export const useUploadStatus = (attachment) => {
   return { label: backoff ? 'Will retry' : 'Waiting' };
 };
 
-/** Returns an action that picks media and calls `onChange` with the longer list after each file. */
-export const useAddMedia = (attachments, onChange) => {
+/** Returns an action that picks media and appends each file to the `attachments` field of `form`. */
+export const useAddMedia = (form) => {
   const userId = useMember().id;
 
-  return useAction(async (pickerOptions) => {
-    let added = attachments;
+  const addMedia = async (pickerOptions) => {
     let firstError = null;
     for (const asset of await pickAssets(pickerOptions)) {
       const kind = getAssetKind(asset);
       const { maxCount } = MEDIA_LIMITS[kind];
       try {
-        if (countAttachments(added, kind) >= maxCount) throw new UserError(`You can add at most ${maxCount} ${kind}s.`);
-        added = [...added, await importAsset(userId, asset)];
-        onChange(added);
+        if (countAttachments(form.getFieldValue('attachments'), kind) >= maxCount) {
+          throw new UserError(`You can add at most ${maxCount} ${kind}s.`);
+        }
+        const attachment = await importAsset(userId, asset);
+        form.setFieldValue('attachments', (attachments) => [...attachments, attachment]);
       } catch (error) {
         // One refused file must not cost the user the others that they picked.
         firstError ??= error;
       }
     }
     if (firstError) throw firstError;
-  });
+  };
+  return useAction((pickerOptions) => runFormTask(form, () => addMedia(pickerOptions)));
 };

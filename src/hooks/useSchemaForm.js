@@ -2,6 +2,15 @@ import { revalidateLogic, useForm } from '@tanstack/react-form';
 import { useState } from 'react';
 import { UserError } from '../utils/errors';
 
+const pendingTasksByForm = new WeakMap();
+
+/** Makes the form's `submit` wait for `task`, such as a video that is still being compressed. */
+export const runFormTask = (form, task) => {
+  const pendingTask = task().finally(() => pendingTasksByForm.delete(form));
+  pendingTasksByForm.set(form, pendingTask);
+  return pendingTask;
+};
+
 const getFieldName = (path) => path.join('.').replace(/\.(\d+)/g, '[$1]');
 
 const getFieldErrors = (issues) => {
@@ -41,6 +50,7 @@ export const useSchemaForm = ({
   });
 
   const submit = async () => {
+    await pendingTasksByForm.get(form);
     await form.handleSubmit();
     const { data, error } = parseValues(form.state.values);
     if (error) throw new UserError(error.issues[0].message);

@@ -56,14 +56,14 @@ describe('planning', () => {
     );
   });
 
-  test('an edit replans only what is not done', async () => {
+  test('an edit replans only the rounds that are not done', async () => {
     const { send, addContract, getContractVisits, manager, technician } = await createTestCompany();
     const contract = await addContract();
     const [{ id: visitId }] = await getContractVisits(contract);
     await send(manager, assignVisit, { visitId, technicianId: technician.id });
     await send(technician, finishVisit, { visitId, signatoryName: 'Nia' });
-    await send(manager, saveContract, { ...contract, startDate: '2027-05-01', visitsPerYear: 2 });
-    assert.deepEqual(listRoundDates(await getContractVisits(contract)), ['2027-04-01', '2027-05-01', '2027-11-01']);
+    await send(manager, saveContract, { ...contract, startDate: '2027-04-02', visitsPerYear: 2 });
+    assert.deepEqual(listRoundDates(await getContractVisits(contract)), ['2027-04-01', '2027-10-02']);
   });
 
   test('an edit keeps the technician of a round that remains', async () => {

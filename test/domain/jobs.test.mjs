@@ -5,6 +5,7 @@ import {
   assignTicket,
   cancelTicket,
   compareEvents,
+  DAY_MS,
   getMinutesOnSite,
   handOverTicket,
   holdJob,
@@ -64,6 +65,12 @@ describe('a handover', () => {
     assert.deepEqual(await getNotificationTitles(southTechnician), ['Job handed over to you']);
   });
 
+  test('keeps the previous technician’s hold note on the timeline', async () => {
+    const { send, findRows, technician, ticket } = await createHandedOverJob();
+    await send(technician, holdJob, { ticketId: ticket.id, reason: 'part', note: 'Left dismantled.' });
+    assert.equal((await findRows('events', ['type', '==', 'comment']))[0].text, 'Left dismantled.');
+  });
+
   test('keeps and flags the previous technician’s report, without resolving the ticket', async () => {
     const { send, getTicket, findRows, technician, ticket } = await createHandedOverJob();
     await send(technician, submitReport, createReportPayload(ticket.id));
@@ -82,6 +89,12 @@ describe('a report', () => {
     await send(manager, cancelTicket, { ticketId: ticket.id });
     await send(technician, submitReport, createReportPayload(ticket.id));
     assert.equal((await findRows('reports'))[0].isLate, true);
+  });
+
+  test('is refused more than 30 days after the job was finished', async () => {
+    const { trySend, advanceClock, secondTechnician, ticket } = await createCompanyWithTicket({ status: 'resolved' });
+    advanceClock(31 * DAY_MS);
+    assert.equal((await trySend(secondTechnician, submitReport, createReportPayload(ticket.id))).code, 'not_your_job');
   });
 
   test('of "beyond repair" retires the machine', async () => {

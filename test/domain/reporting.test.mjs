@@ -91,3 +91,12 @@ test('"Still broken" that arrives after the automatic closure still makes the ma
   await send(nurse, reportStillBroken, { ticketId: ticket.id, followUpTicketId: randomUUID() });
   assert.equal((await getMachine()).status, 'faulty');
 });
+
+test('an addition to a ticket that was finished meanwhile becomes a new ticket', async () => {
+  const { send, findRows, nurse, ticket } = await createCompanyWithTicket({ status: 'resolved' });
+  await send(nurse, addToTicket, { ticketId: ticket.id, description, priority: 'high' });
+  assert.deepEqual(
+    (await findRows('tickets', ['status', '==', 'open'])).map((row) => row.description),
+    [description],
+  );
+});

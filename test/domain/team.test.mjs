@@ -65,6 +65,25 @@ test('resending an invitation e-mails it again', async () => {
   assert.equal(services.sent.mail.filter(({ to }) => to === INVITE.email).length, 2);
 });
 
+test('withdrawing and inviting again cannot flood an address', async () => {
+  const { send, addRow, manager } = await createTestCompany();
+  for (let count = 0; count < 3; count += 1)
+    await send(manager, withdrawInvite, await addRow('invites', inviteMember, INVITE));
+  await assert.rejects(addRow('invites', inviteMember, INVITE), /rate_limited/);
+});
+
+test('someone who founded a company by mistake can leave it and join another', async () => {
+  const { send, call, addRow, createUser } = await createTestCompany();
+  const { member } = await call(await createUser(INVITE), 'createOrganization', {
+    name: 'Mistake',
+    displayName: 'Ana',
+    timeZone: 'UTC',
+  });
+  await send(member, setMemberActive, { id: member.id, active: false });
+  const invite = await addRow('invites', inviteMember, INVITE);
+  assert.equal((await call(member, 'acceptInvite', { inviteId: invite.id })).member.role, 'technician');
+});
+
 test('a withdrawn invitation cannot be taken', async () => {
   const { send, call, addRow, createUser, manager } = await createTestCompany();
   const invite = await addRow('invites', inviteMember, INVITE);

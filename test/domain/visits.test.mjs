@@ -157,6 +157,13 @@ describe('a maintenance visit', () => {
     assert.equal((await getVisit()).servicedCount, 1);
   });
 
+  test('opens a ticket for a fault that syncs after the machine was passed', async () => {
+    const { recordMachine, getMachine } = await createCompanyWithVisit();
+    await recordMachine();
+    await recordMachine({ outcome: 'fault_found', note: 'The mains lead is cut through.' });
+    assert.equal((await getMachine()).status, 'faulty');
+  });
+
   test('notifies managers of a reschedule request', async () => {
     const { send, getNotificationTitles, manager, technician, visitId } = await createCompanyWithVisit();
     await send(technician, requestReschedule, { visitId, proposedStart: TOMORROW, reason: 'Training' });

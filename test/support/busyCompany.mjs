@@ -26,7 +26,7 @@ const addWork = async (company) => {
   await send(technician, holdJob, { ticketId: ticketIds.held, reason: 'part', note: 'Ordered.' });
   await send(admin, saveGuide, { modelId: model.id, steps: GUIDE_STEPS });
 
-  const contract = await company.addContract();
+  const contract = await company.addContract({ startDate: '2027-03-05' });
   const [{ id: visitId }] = await company.getContractVisits(contract);
   await send(admin, assignVisit, { visitId, technicianId: technician.id });
   await send(technician, requestReschedule, { visitId, proposedStart: START_TIME, reason: 'Training' });
@@ -125,7 +125,7 @@ const createValidPayloads = (
 export const createBusyCompany = async () => {
   const company = await createTestCompany();
   const work = await addWork(company);
-  company.advanceClock(35 * DAY_MS);
+  company.advanceClock(10 * DAY_MS);
   await company.runJob('markMissedVisits');
   return { ...company, ...work, validPayloads: createValidPayloads(company, work) };
 };

@@ -14,6 +14,7 @@
  * @typedef {object} CommandContext
  * @property {object} payload The parsed payload.
  * @property {object} actor The sender's membership.
+ * @property {string} commandId The UUID that the client gave the command.
  * @property {string} commandKey Unique per sender and command; the prefix for derived row ids.
  * @property {number} at When the sender acted, never later than `now`.
  * @property {number} now When the server received the command. Equals `at` in a preview.

@@ -50,6 +50,7 @@ export function* evaluateCommand(command, actor, now) {
   const context = {
     payload: parsed.data,
     actor,
+    commandId: command.id,
     commandKey: getCommandKey(actor.id, command.id),
     at: Math.max(0, Math.min(Math.round(command.at), now)),
     now,

@@ -1,6 +1,6 @@
 import { addMonths } from 'date-fns/addMonths';
 import { lightFormat } from 'date-fns/lightFormat';
-import { shiftDate } from '../common/time.js';
+import { DAY_MS, shiftDate } from '../common/time.js';
 
 const DAYS_PER_MONTH = 30;
 
@@ -18,4 +18,10 @@ export const getRoundDates = (contract) => {
   for (let date = contract.startDate; date <= contract.endDate; date = getRoundDate(contract, dates.length))
     dates.push(date);
   return dates;
+};
+
+/** Returns the one of `roundDates` that is within half an interval of `date`, or undefined. */
+export const findNearestRound = ({ visitsPerYear }, roundDates, date) => {
+  const halfIntervalMs = (365 * DAY_MS) / visitsPerYear / 2;
+  return roundDates.find((roundDate) => Math.abs(Date.parse(roundDate) - Date.parse(date)) < halfIntervalMs);
 };

@@ -25,13 +25,15 @@ const needsRenewal = (contract, contracts, today) => {
 /** Returns what a manager should act on, most pressing first, as `{ id, kind, row }`. */
 export const getAttentionItems = ({ tickets, visits, machines, contracts, members }, { now, today }) => {
   const openTickets = tickets.filter(isUnfinished);
-  const unavailableIds = new Set(members.filter((member) => !isActiveTechnician(member)).map(({ id }) => id));
+  const technicianIds = new Set(members.filter(isActiveTechnician).map(({ id }) => id));
+  const hasLostTechnician = ({ technicianId }) =>
+    members.length > 0 && technicianId && !technicianIds.has(technicianId);
 
   const rowsByKind = {
     unacceptedCritical: openTickets.filter((ticket) => ticket.priority === 'critical' && isAwaitingAcceptance(ticket)),
     harm: tickets.filter((ticket) => ticket.reviewReasons.includes('harm')),
     handedBack: openTickets.filter((ticket) => ticket.decline),
-    technicianLeft: openTickets.filter((ticket) => unavailableIds.has(ticket.technicianId)),
+    technicianLeft: openTickets.filter(hasLostTechnician),
     aboutToBreach: openTickets.filter((ticket) => isAboutToBreach(ticket, now)),
     longHold: openTickets.filter((ticket) => isOnLongHold(ticket, now)),
     missedVisit: visits.filter((visit) => visit.needsAttention && !visit.rescheduleRequest),

@@ -3,7 +3,7 @@ import { MANAGER_ROLES } from '../access/roles.js';
 import { putRow, refuse } from '../commands/definition.js';
 import { idSchema } from '../common/fields.js';
 import { addTicketEvent } from '../tickets/events.js';
-import { PRIORITIES, PRIORITY_LABELS, setPriority } from '../tickets/priority.js';
+import { isOverdue, PRIORITIES, PRIORITY_LABELS, setPriority } from '../tickets/priority.js';
 import { isUnfinished } from '../tickets/status.js';
 import { TICKET_READ } from '../tickets/ticketAccess.js';
 
@@ -21,10 +21,11 @@ export const changePriority = {
     if (!isUnfinished(ticket)) return refuse('ticket_finished', 'A finished ticket’s priority cannot change.');
     if (priority === ticket.priority) return [];
 
+    const updated = setPriority(ticket, priority);
     const summary = `Priority changed from ${PRIORITY_LABELS[ticket.priority]} to ${PRIORITY_LABELS[priority]}`;
     const text = 'The due time was recalculated from when the ticket was reported.';
     return [
-      putRow('tickets', setPriority(ticket, priority)),
+      putRow('tickets', { ...updated, isBreachNotified: ticket.isBreachNotified && isOverdue(updated, context.now) }),
       addTicketEvent(ticket, context, { type: 'note', summary, text }),
     ];
   },

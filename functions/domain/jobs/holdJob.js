@@ -3,7 +3,7 @@ import { MANAGER_ROLES } from '../access/roles.js';
 import { putRow, refuse } from '../commands/definition.js';
 import { createRequiredTextSchema, idSchema, MAX_NOTE_LENGTH, timestampSchema } from '../common/fields.js';
 import { addTicketEvent } from '../tickets/events.js';
-import { TICKET_READ } from '../tickets/ticketAccess.js';
+import { isPreviousTechnician, TICKET_READ } from '../tickets/ticketAccess.js';
 import { getTransitionTime } from '../tickets/transitions.js';
 import { NOT_YOUR_JOB } from './advanceJob.js';
 import { getCurrentHold, HOLD_REASON_LABELS, updateCurrentHold } from './holds.js';
@@ -29,7 +29,10 @@ export const holdJob = {
       actor,
       payload: { reason, note, returnAt },
     } = context;
-    if (ticket.technicianId !== actor.id) return NOT_YOUR_JOB;
+    if (ticket.technicianId !== actor.id) {
+      const eventFields = { type: 'comment', summary: 'Work done before the handover', text: note };
+      return isPreviousTechnician(ticket, context) ? [addTicketEvent(ticket, context, eventFields)] : NOT_YOUR_JOB;
+    }
     if (ticket.status !== 'in_progress' || getCurrentHold(ticket))
       return refuse('not_in_progress', 'Only work in progress can be put on hold.');
     if (ticket.holds.length >= MAX_HOLD_COUNT)

@@ -8,7 +8,7 @@ import { AUTO_CLOSE_HOURS } from '../tickets/closeTicket.js';
 import { addTicketEvent } from '../tickets/events.js';
 import { flagForReview } from '../tickets/review.js';
 import { isUnfinished, UNFINISHED_STATUSES } from '../tickets/status.js';
-import { TICKET_READ } from '../tickets/ticketAccess.js';
+import { acceptsLateSync, TICKET_READ } from '../tickets/ticketAccess.js';
 import { getTransitionTime, transitionTicket } from '../tickets/transitions.js';
 import { NOT_YOUR_JOB } from './advanceJob.js';
 import { updateCurrentHold } from './holds.js';
@@ -47,7 +47,7 @@ const flagLateReport = (context) => {
   const { ticket, actor } = context;
   const couldHaveHadJob =
     [ticket.technicianId, ...ticket.previousTechnicianIds].includes(actor.id) || coversRegion(actor, ticket.region);
-  if (!couldHaveHadJob) return NOT_YOUR_JOB;
+  if (!couldHaveHadJob || !acceptsLateSync(ticket, context.now)) return NOT_YOUR_JOB;
   return [
     putRow('tickets', flagForReview(ticket, 'late_report')),
     addTicketEvent(ticket, context, { type: 'note', summary: 'Report from a technician who no longer had the job' }),

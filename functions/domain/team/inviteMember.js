@@ -2,11 +2,13 @@ import { z } from 'zod';
 import { MANAGER_ROLES } from '../access/roles.js';
 import { insertRow, NOT_FOUND, putRow, readRequired, refuse } from '../commands/definition.js';
 import { emailSchema, idSchema } from '../common/fields.js';
-import { MINUTE_MS } from '../common/time.js';
+import { DAY_MS, MINUTE_MS } from '../common/time.js';
 import { ADMIN_REQUIRED, canManageRole, createMemberSchema } from './memberFields.js';
 import { getAccessFields } from './membership.js';
 
-const MAX_PENDING_INVITE_COUNT = 500;
+// Anyone can found a company, so the mail that one can cause is limited.
+const MAX_DAILY_INVITE_COUNT = 300;
+const MAX_SEND_COUNT = 3;
 
 export const inviteMember = {
   type: 'invite.create',
@@ -29,21 +31,32 @@ export const inviteMember = {
         invitedByName: actor.displayName,
         status: 'pending',
         sentAt: now,
+        sendCount: 1,
       }),
     ];
   },
-  // Both queries are limited to the sender's company, so a refusal says nothing about the address elsewhere.
-  guard: async ({ payload, findRows }) => {
-    const [members, invites] = await Promise.all([
-      findRows({ collection: 'memberships', where: [['email', '==', payload.email]], limit: 1 }),
-      findRows({ collection: 'invites', where: [['status', '==', 'pending']] }),
+  // The queries are limited to the sender's company, so a refusal says nothing about the address elsewhere.
+  guard: async ({ payload: { email }, now, findRows }) => {
+    const [members, pendingInvites, recentInvites] = await Promise.all([
+      findRows({ collection: 'memberships', where: [['email', '==', email]], limit: 1 }),
+      findRows({
+        collection: 'invites',
+        where: [
+          ['email', '==', email],
+          ['status', '==', 'pending'],
+        ],
+        limit: 1,
+      }),
+      findRows({ collection: 'invites', where: [['sentAt', '>', now - DAY_MS]] }),
     ]);
     if (members.length > 0) return refuse('already_in_team', 'Someone with this address is already under Team.');
-    if (invites.some(({ email }) => email === payload.email))
-      return refuse('already_invited', 'This address already has an invitation.');
-    return invites.length < MAX_PENDING_INVITE_COUNT
+    if (pendingInvites.length > 0) return refuse('already_invited', 'This address already has an invitation.');
+    if (recentInvites.filter((invite) => invite.email === email).length >= MAX_SEND_COUNT) {
+      return refuse('rate_limited', `One address can be invited ${MAX_SEND_COUNT} times a day.`);
+    }
+    return recentInvites.length < MAX_DAILY_INVITE_COUNT
       ? null
-      : refuse('too_many_invites', `At most ${MAX_PENDING_INVITE_COUNT} invitations can wait at once.`);
+      : refuse('rate_limited', `A company can invite ${MAX_DAILY_INVITE_COUNT} people a day.`);
   },
 };
 
@@ -61,11 +74,15 @@ const defineInviteChange = (type, label, decide) => ({
   },
 });
 
-export const resendInvite = defineInviteChange('invite.resend', 'Resend invitation', (invite, now) =>
-  now - invite.sentAt < MINUTE_MS
-    ? refuse('rate_limited', 'Wait a minute before sending it again.')
-    : [putRow('invites', { ...invite, sentAt: now })],
-);
+export const resendInvite = defineInviteChange('invite.resend', 'Resend invitation', (invite, now) => {
+  if (now - invite.sentAt < MINUTE_MS) return refuse('rate_limited', 'Wait a minute before sending it again.');
+  if (invite.sendCount >= MAX_SEND_COUNT)
+    return refuse(
+      'rate_limited',
+      `It has been sent ${MAX_SEND_COUNT} times. They can sign in and join without the e-mail.`,
+    );
+  return [putRow('invites', { ...invite, sentAt: now, sendCount: invite.sendCount + 1 })];
+});
 
 export const withdrawInvite = defineInviteChange('invite.withdraw', 'Withdraw invitation', (invite) => [
   putRow('invites', { ...invite, status: 'withdrawn' }),

@@ -22,6 +22,16 @@ const checkAnotherAdminRemains = async ({ member, findRows }) => {
   return admins.some((admin) => admin.id !== member.id) ? null : LAST_ADMIN;
 };
 
+// Someone who founded a company by mistake must be able to leave it and take their invitation.
+const isUnusedCompany = async ({ findRows }) => {
+  const [members, hospitals, invites] = await Promise.all([
+    findRows({ collection: 'memberships', where: [], limit: 2 }),
+    findRows({ collection: 'hospitals', where: [['isArchived', '==', false]], limit: 1 }),
+    findRows({ collection: 'invites', where: [['status', '==', 'pending']], limit: 1 }),
+  ]);
+  return members.length === 1 && hospitals.length === 0 && invites.length === 0;
+};
+
 export const updateMember = {
   type: 'member.update',
   label: 'Change team member',
@@ -52,7 +62,8 @@ export const setMemberActive = {
       return refuse('hospital_deleted', 'Their hospital was deleted. Choose another for them first.');
     return [putRow('memberships', { ...member, active })];
   },
-  guard: async (context) => (context.payload.active ? null : checkAnotherAdminRemains(context)),
+  guard: async (context) =>
+    context.payload.active || (await isUnusedCompany(context)) ? null : checkAnotherAdminRemains(context),
 };
 
 export const setAwayUntil = {

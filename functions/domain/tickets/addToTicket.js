@@ -1,8 +1,8 @@
 import { MANAGER_ROLES } from '../access/roles.js';
 import { insertAttachments } from '../attachments/attachment.js';
-import { NOT_FOUND, putRow, refuse } from '../commands/definition.js';
+import { NOT_FOUND, putRow, readRequired } from '../commands/definition.js';
 import { idSchema } from '../common/fields.js';
-import { faultSchema } from './createTicket.js';
+import { createTicket, faultSchema } from './createTicket.js';
 import { addTicketEvent } from './events.js';
 import { isHigherPriority, PRIORITY_LABELS, setPriority } from './priority.js';
 import { flagForReview } from './review.js';
@@ -15,13 +15,18 @@ export const addToTicket = {
   label: 'Add to ticket',
   roles: ['staff', ...MANAGER_ROLES],
   schema: faultSchema.extend({ ticketId: idSchema }),
-  reads: { ticket: TICKET_READ },
+  reads: {
+    ticket: TICKET_READ,
+    machine: readRequired('machines', ({ ticket }) => ticket.machineId),
+    hospital: createTicket.reads.hospital,
+  },
   getUserText: (payload) => payload.description,
   decide: (context) => {
     const { ticket, actor, payload } = context;
     if (!isTicketParticipant(ticket, actor)) return NOT_FOUND;
+    // The ticket was finished while this waited in an outbox, so the fault gets a ticket of its own.
     if (!isUnfinished(ticket))
-      return refuse('ticket_finished', 'That ticket was finished meanwhile. Report this as a new issue.');
+      return createTicket.decide({ ...context, payload: { ...payload, ticketId: context.commandId } });
 
     let updated =
       payload.diagnosisAnswers.length > 0 ? { ...ticket, diagnosisAnswers: payload.diagnosisAnswers } : ticket;

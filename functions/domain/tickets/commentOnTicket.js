@@ -3,7 +3,7 @@ import { ROLES } from '../access/roles.js';
 import { NOT_FOUND } from '../commands/definition.js';
 import { createRequiredTextSchema, idSchema, MAX_NOTE_LENGTH } from '../common/fields.js';
 import { addTicketEvent } from './events.js';
-import { isTicketParticipant, TICKET_READ } from './ticketAccess.js';
+import { isPreviousTechnician, isTicketParticipant, TICKET_READ } from './ticketAccess.js';
 
 export const commentOnTicket = {
   type: 'ticket.comment',
@@ -14,7 +14,7 @@ export const commentOnTicket = {
   getUserText: (payload) => payload.text,
   decide: (context) => {
     const { ticket, actor, payload } = context;
-    if (!isTicketParticipant(ticket, actor)) return NOT_FOUND;
+    if (!isTicketParticipant(ticket, actor) && !isPreviousTechnician(ticket, context)) return NOT_FOUND;
     return [addTicketEvent(ticket, context, { type: 'comment', text: payload.text })];
   },
 };

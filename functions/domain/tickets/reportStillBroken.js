@@ -5,7 +5,7 @@ import { copyHospital } from './copies.js';
 import { checkMachineInService } from './createTicket.js';
 import { addTicketEvent } from './events.js';
 import { openTicket } from './openTicket.js';
-import { isTicketParticipant, TICKET_READ } from './ticketAccess.js';
+import { acceptsLateSync, isTicketParticipant, TICKET_READ } from './ticketAccess.js';
 import { transitionTicket } from './transitions.js';
 
 const summary = 'Still broken: a new ticket was opened';
@@ -30,6 +30,7 @@ export const reportStillBroken = {
   decide: (context) => {
     const { ticket, machine, hospital, actor, payload } = context;
     if (!isTicketParticipant(ticket, actor)) return NOT_FOUND;
+    if (!acceptsLateSync(ticket, context.now)) return refuse('ticket_too_old', 'Report this as a new issue.');
     if (ticket.followUpTicketId)
       return refuse('already_reopened', 'A colleague has already reported it as still broken.');
 

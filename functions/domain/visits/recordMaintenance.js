@@ -4,7 +4,9 @@ import { createOptionalTextSchema, idSchema, MAX_NOTE_LENGTH } from '../common/f
 import { buildReport, MAINTENANCE_OUTCOME_LABELS, readingsSchema, signOffSchema } from '../jobs/reportFields.js';
 import { checkMachineInService, faultSchema } from '../tickets/createTicket.js';
 import { openTicket } from '../tickets/openTicket.js';
-import { isMachineServiced, updateVisit, VISIT_READ } from './visit.js';
+import { updateVisit, VISIT_READ } from './visit.js';
+
+const OUTCOMES_BY_PRECEDENCE = ['fault_found', 'passed', 'not_available'];
 
 // A technician who worked offline may since have lost the visit. Their records are still kept.
 const canRecordOn = (visit, actor) => visit.contractId !== null && visit.assignedTechnicianIds.includes(actor.id);
@@ -58,13 +60,17 @@ export const recordMaintenance = {
       at,
       payload: { machineId, reportId, outcome, note, readings },
     } = context;
-    if (!canRecordOn(visit, actor) || !visit.machines.some(({ id }) => id === machineId)) return NOT_FOUND;
-    if (isMachineServiced(visit, machineId))
-      return refuse('already_recorded', 'This machine already has a record for this visit.');
+    // The machine may have left the visit, or a colleague may have recorded it, while this waited in an outbox.
+    const isAtHospital =
+      visit.machines.some(({ id }) => id === machineId) || context.machine?.hospitalId === visit.hospitalId;
+    if (!canRecordOn(visit, actor) || !isAtHospital) return NOT_FOUND;
 
+    const prevailingOutcome = OUTCOMES_BY_PRECEDENCE.find((other) =>
+      [outcome, visit.outcomes[machineId]].includes(other),
+    );
     const visitChange = putRow(
       'visits',
-      markAttended(visit, { outcomes: { ...visit.outcomes, [machineId]: outcome } }),
+      markAttended(visit, { outcomes: { ...visit.outcomes, [machineId]: prevailingOutcome } }),
     );
     if (outcome === 'not_available') return [visitChange];
 

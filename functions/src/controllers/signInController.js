@@ -1,5 +1,6 @@
 import {
   CODE_LIFETIME_MINUTES,
+  DAY_MS,
   HOUR_MS,
   MINUTE_MS,
   refuse,
@@ -10,6 +11,8 @@ import { consumeRateLimit } from '../services/rateLimitService.js';
 import { issueCode, redeemCode } from '../services/signInCodeService.js';
 
 const ADDRESS_LIMIT = { maxCount: 5, windowMs: 15 * MINUTE_MS };
+// With 5 tries for each code, this allows 100 guesses a day at one address.
+const DAILY_ADDRESS_LIMIT = { maxCount: 20, windowMs: DAY_MS };
 // A whole hospital can share one public IP address.
 const NETWORK_LIMIT = { maxCount: 300, windowMs: HOUR_MS };
 
@@ -33,6 +36,10 @@ export const requestCode = {
     }
     if (!(await consumeRateLimit(services, `code-address:${email}`, ADDRESS_LIMIT))) {
       return refuse('rate_limited', 'Too many codes were requested. Try again in 15 minutes.');
+    }
+
+    if (!(await consumeRateLimit(services, `code-address-day:${email}`, DAILY_ADDRESS_LIMIT))) {
+      return refuse('rate_limited', 'Too many codes were requested today. Try again tomorrow.');
     }
 
     const code = await issueCode(services, email);

@@ -3,11 +3,13 @@ import {
   checkMachineInService,
   copyHospital,
   copyVisitMachine,
+  findNearestRound,
   getRoundDates,
   getZonedDate,
   MAX_MACHINES_PER_VISIT,
   updateVisit,
 } from '@mendward/domain';
+import { findAssignedTechnicians, notifyMembers } from '../services/notificationService.js';
 import { getZonedTime } from '../services/timeZoneService.js';
 
 const VISIT_START_HOUR = 9;
@@ -15,8 +17,7 @@ const VISIT_START_HOUR = 9;
 const isReplannable = (visit) => visit.status === 'planned' && !visit.isAttended;
 
 // Returns the machines of each visit that a round still needs, by visit id.
-const planRound = (contract, roundDate, machines, fixedVisits) => {
-  const roundVisits = fixedVisits.filter((visit) => visit.roundDate === roundDate);
+const planRound = (contract, roundDate, machines, roundVisits) => {
   const coveredIds = new Set(roundVisits.flatMap((visit) => visit.machines.map(({ id }) => id)));
   const remainingMachines = machines.filter(({ id }) => !coveredIds.has(id));
 
@@ -29,8 +30,26 @@ const planRound = (contract, roundDate, machines, fixedVisits) => {
   return machinesByVisitId;
 };
 
-// A visit that is done, begun or missed stays as it is. One whose round remains keeps its technician and time.
-const planVisits = async ({ after: contract }, { store, now }) => {
+const removeVisits = async (visits, context) => {
+  const { store } = context;
+  for (const visit of visits) store.setRow('visits', updateVisit(visit, { isArchived: true }));
+
+  const oneVisitPerTechnician = new Map(visits.map((visit) => [visit.technicianId, visit])).values();
+  for (const visit of oneVisitPerTechnician) {
+    const message = {
+      title: 'Visits were taken off your schedule',
+      body: `The contract with ${visit.hospital.name} changed`,
+      hospitalId: visit.hospitalId,
+      visitId: visit.id,
+    };
+    notifyMembers(context, await findAssignedTechnicians(store, visit), message);
+  }
+};
+
+// A visit that is done, begun or missed stays as it is, and stands for the round nearest to it. A planned visit whose
+// round remains keeps its technician and time.
+const planVisits = async ({ after: contract }, context) => {
+  const { store, now } = context;
   const { id: contractId, orgId } = contract;
   const [{ timeZone }, hospital, visits, ...machineRows] = await Promise.all([
     store.getRow('organizations', orgId),
@@ -40,40 +59,36 @@ const planVisits = async ({ after: contract }, { store, now }) => {
       where: [
         ['orgId', '==', orgId],
         ['contractId', '==', contractId],
-        ['isArchived', '==', false],
       ],
     }),
     ...contract.machineIds.map((id) => store.getRow('machines', id)),
   ]);
   const today = getZonedDate(now, timeZone);
   const machines = machineRows.filter((machine) => !checkMachineInService(machine)).map(copyVisitMachine);
-  const fixedVisits = visits.filter((visit) => !isReplannable(visit));
+  const roundDates = contract.isArchived ? [] : getRoundDates(contract);
+  const fixedVisits = visits
+    .filter((visit) => !isReplannable(visit))
+    .map((visit) => ({ ...visit, roundDate: findNearestRound(contract, roundDates, visit.roundDate) }));
   const unmatchedVisits = new Map(visits.filter(isReplannable).map((visit) => [visit.id, visit]));
 
-  for (const roundDate of contract.isArchived ? [] : getRoundDates(contract)) {
-    for (const [id, visitMachines] of planRound(contract, roundDate, machines, fixedVisits)) {
-      if (unmatchedVisits.has(id)) {
-        store.setRow('visits', updateVisit(unmatchedVisits.get(id), { machines: visitMachines }));
-        unmatchedVisits.delete(id);
+  for (const roundDate of roundDates) {
+    const roundVisits = fixedVisits.filter((visit) => visit.roundDate === roundDate);
+    for (const [id, visitMachines] of planRound(contract, roundDate, machines, roundVisits)) {
+      const existingVisit = unmatchedVisits.get(id);
+      unmatchedVisits.delete(id);
+      if (existingVisit && !existingVisit.isArchived) {
+        store.setRow('visits', updateVisit(existingVisit, { machines: visitMachines }));
       } else if (roundDate >= today) {
         const plannedStart = Math.max(now, getZonedTime(roundDate, timeZone, VISIT_START_HOUR));
-        store.setRow(
-          'visits',
-          buildVisit({
-            id,
-            orgId,
-            contractId,
-            roundDate,
-            plannedStart,
-            machines: visitMachines,
-            createdAt: now,
-            ...copyHospital(hospital),
-          }),
-        );
+        const fields = { id, orgId, contractId, roundDate, plannedStart, machines: visitMachines, isArchived: false };
+        store.setRow('visits', buildVisit({ createdAt: now, ...existingVisit, ...fields, ...copyHospital(hospital) }));
       }
     }
   }
-  unmatchedVisits.forEach((visit) => store.setRow('visits', updateVisit(visit, { isArchived: true })));
+  await removeVisits(
+    [...unmatchedVisits.values()].filter((visit) => !visit.isArchived),
+    context,
+  );
 };
 
 export const contractEffects = [{ collection: 'contracts', run: planVisits }];

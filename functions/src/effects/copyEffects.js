@@ -62,7 +62,8 @@ export const refreshMachineOnVisits = async (change, { store }) => {
   const where = [
     ['orgId', '==', orgId],
     ['hospitalId', '==', hospitalId],
-    ['status', '==', 'planned'],
+    ['status', 'in', OUTSTANDING_STATUSES.visits],
+    ['isMissAcknowledged', '==', false],
     ['isArchived', '==', false],
   ];
 

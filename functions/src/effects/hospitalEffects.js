@@ -10,6 +10,8 @@ const removeDependentRows = ({ before, after: hospital }, { store, now }) => {
   updateRows('memberships', ['active', '==', true], { active: false });
   updateRows('invites', ['status', '==', 'pending'], { status: 'withdrawn' });
   updateRows('contracts', ['isArchived', '==', false], { isArchived: true, archivedAt: now });
+  updateRows('visits', ['needsAttention', '==', true], { needsAttention: false, isMissAcknowledged: true });
+  updateRows('visits', ['status', '==', 'planned'], { isArchived: true });
   updateRows('machines', ['isArchived', '==', false], { isArchived: true, archivedAt: now });
 };
 

@@ -1,4 +1,5 @@
-import { Text } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Text } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import { TYPOGRAPHY } from '../../theme/tokens';
 
@@ -17,12 +18,19 @@ export const AppText = ({ variant = 'body', tone = 'text', isCentered, style, ..
   );
 };
 
-export const ErrorText = ({ children }) =>
-  children ? (
+export const ErrorText = ({ children: message }) => {
+  // Unlike a browser's, a phone's screen reader does not announce the "alert" role by itself.
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+  if (!message) return null;
+
+  return (
     <AppText variant="label" tone="danger" role="alert">
-      {children}
+      {message}
     </AppText>
-  ) : null;
+  );
+};
 
 /** A lucide icon in a theme colour, hidden from screen readers. */
 export const AppIcon = ({ icon: Icon, tone = 'text', size = 20 }) => (

@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { lightFormat } from 'date-fns/lightFormat';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
@@ -17,15 +17,11 @@ const MODES = {
   time: { icon: Clock, pattern: 'HH:mm', format: formatTime, toDate: (value) => new Date(`2000-01-01T${value}`) },
 };
 
-// Android shows the picker as its own dialog; on iOS it is a view, which needs a sheet.
-const PlatformPicker = ({ label, mode, initialDate, onPick, onClose }) => {
+// On iOS the picker is a view, which needs a sheet. Android has a dialog of its own.
+const IosPickerSheet = ({ label, mode, initialDate, onPick, onClose }) => {
   const { isDark } = useTheme();
   const [date, setDate] = useState(initialDate);
-  if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker mode={mode} value={date} onValueChange={(_, picked) => onPick(picked)} onDismiss={onClose} />
-    );
-  }
+
   return (
     <Sheet title={label} onClose={onClose}>
       <DateTimePicker
@@ -51,21 +47,27 @@ export const DateInput = ({ label, mode, value, onChange, isInvalid }) => {
     onChange(lightFormat(date, pattern));
   };
 
+  const getInitialDate = () => (value ? toDate(value) : new Date());
+  const openPicker = () => {
+    if (Platform.OS === 'ios') setIsOpen(true);
+    else DateTimePickerAndroid.open({ mode, value: getInitialDate(), onValueChange: (_, date) => pickDate(date) });
+  };
+
   return (
     <>
       <Touchable
         aria-label={`${label}: ${text}`}
-        onPress={() => setIsOpen(true)}
+        onPress={openPicker}
         style={[controlStyles.box, controlStyles.row, isInvalid && controlStyles.invalid]}
       >
         <AppText tone={value ? 'text' : 'textQuiet'}>{text}</AppText>
         <AppIcon icon={icon} tone="textQuiet" />
       </Touchable>
       {isOpen && (
-        <PlatformPicker
+        <IosPickerSheet
           label={label}
           mode={mode}
-          initialDate={value ? toDate(value) : new Date()}
+          initialDate={getInitialDate()}
           onPick={pickDate}
           onClose={() => setIsOpen(false)}
         />

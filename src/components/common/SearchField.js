@@ -1,3 +1,4 @@
+import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, TextInput, View } from 'react-native';
@@ -5,13 +6,15 @@ import { useTheme } from '../../hooks/useTheme';
 import { MIN_TARGET_SIZE, SPACE } from '../../theme/tokens';
 import { AppIcon } from './AppText';
 import { useControlStyles } from './FieldFrame';
+import { SheetTextInput } from './SheetTextInput';
 import { Touchable } from './Touchable';
 
 export const SearchField = ({ label, value, onChange }) => {
   const controlStyles = useControlStyles();
+  const Input = useBottomSheetInternal(true) ? SheetTextInput : TextInput;
   return (
     <View style={styles.container}>
-      <TextInput
+      <Input
         role="searchbox"
         aria-label={label}
         placeholder={label}

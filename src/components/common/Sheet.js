@@ -64,6 +64,8 @@ export const Sheet = ({ title, toolbar, isList, onClose, children }) => {
       ref={sheetRef}
       onDismiss={onClose}
       stackBehavior="push"
+      keyboardBehavior="fillParent"
+      keyboardBlurBehavior="restore"
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}

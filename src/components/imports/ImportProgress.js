@@ -1,5 +1,4 @@
-import { AppText, Stack } from '../common';
-import { ProgressBar } from '../common/ProgressBar';
+import { AppText, Stack, ProgressBar } from '../common';
 
 export const ImportProgress = ({ sentCount, writeCount, isRunning }) => (
   <Stack gap="sm">

@@ -6,13 +6,28 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Play from 'lucide-react-native/icons/play';
 import Wrench from 'lucide-react-native/icons/wrench';
+import { useEffect, useState } from 'react';
 import { useSendCommand } from '../../hooks/useSession';
 import { Button } from '../common';
+
+// The button becomes the next step at once, and a status cannot be undone, so a double tap must not take both.
+const DOUBLE_TAP_GUARD_MS = 600;
 
 /** The one button that moves an unfinished job on. */
 export const NextStepButton = ({ ticket }) => {
   const navigation = useNavigation();
-  const send = useSendCommand();
+  const sendCommand = useSendCommand();
+  const [isGuarded, setIsGuarded] = useState(false);
+
+  useEffect(() => {
+    const timer = isGuarded && setTimeout(() => setIsGuarded(false), DOUBLE_TAP_GUARD_MS);
+    return () => clearTimeout(timer);
+  }, [isGuarded]);
+
+  const send = (definition, payload) => {
+    setIsGuarded(true);
+    return sendCommand(definition, payload);
+  };
   const advanceTo = (toStatus) => send(advanceJob, { ticketId: ticket.id, toStatus });
   const acceptStep = {
     label: 'Accept',
@@ -21,14 +36,11 @@ export const NextStepButton = ({ ticket }) => {
   };
 
   const hold = getCurrentHold(ticket);
-  if (hold)
-    return (
-      <Button
-        icon={Play}
-        label={hold.returnAt ? 'Arrived' : 'Resume'}
-        onPress={() => send(resumeJob, { ticketId: ticket.id })}
-      />
-    );
+  const resumeStep = hold && {
+    label: hold.returnAt ? 'Arrived' : 'Resume',
+    icon: Play,
+    onPress: () => send(resumeJob, { ticketId: ticket.id }),
+  };
 
   const stepsByStatus = {
     open: acceptStep,
@@ -42,5 +54,5 @@ export const NextStepButton = ({ ticket }) => {
       onPress: () => navigation.navigate('ServiceReport', { id: ticket.id }),
     },
   };
-  return <Button {...stepsByStatus[ticket.status]} />;
+  return <Button disabled={isGuarded} {...(resumeStep ?? stepsByStatus[ticket.status])} />;
 };

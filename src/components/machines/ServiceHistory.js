@@ -13,7 +13,7 @@ export const ServiceHistory = ({ machine }) => {
 
   const openReport = ({ ticketId, visitId, machineId }) =>
     ticketId
-      ? navigation.navigate('Ticket', { id: ticketId })
+      ? navigation.navigate('Ticket', { id: ticketId }, { pop: true })
       : navigation.navigate('MaintenanceRecord', { visitId, machineId });
 
   return (

@@ -3,13 +3,12 @@ import Images from 'lucide-react-native/icons/images';
 import Video from 'lucide-react-native/icons/video';
 import { useAddMedia } from '../../hooks/useAttachments';
 import { useSession } from '../../hooks/useSession';
-import { AppText, Chip, FieldFrame, Row } from '../common';
+import { AppText, Chip, FieldFrame, FormField, Row } from '../common';
 import { AttachmentGrid } from './AttachmentGrid';
 
-/** Edits a command's list of attachments. */
-export const MediaField = ({ label, error, value, onChange, allowsVideo }) => {
+const MediaControl = ({ label, error, value, onChange, allowsVideo, addMedia }) => {
   const { uploads } = useSession();
-  const addMedia = useAddMedia(value, onChange);
+
   const sources = [
     { label: 'Take photo', icon: Camera, options: { source: 'camera', mediaTypes: ['images'] } },
     allowsVideo && { label: 'Video', icon: Video, options: { source: 'camera', mediaTypes: ['videos'] } },
@@ -51,3 +50,8 @@ export const MediaField = ({ label, error, value, onChange, allowsVideo }) => {
     </FieldFrame>
   );
 };
+
+/** Edits the `attachments` field of `form`. */
+export const MediaField = ({ form, ...controlProps }) => (
+  <FormField form={form} name="attachments" control={MediaControl} addMedia={useAddMedia(form)} {...controlProps} />
+);

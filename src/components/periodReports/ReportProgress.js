@@ -1,6 +1,5 @@
 import { formatCount } from '@mendward/domain';
-import { AppText, Button, Stack } from '../common';
-import { ProgressBar } from '../common/ProgressBar';
+import { AppText, Button, Stack, ProgressBar } from '../common';
 
 const describeProgress = ({ ticketCount, isRead }) => {
   if (isRead) return 'Making the file…';

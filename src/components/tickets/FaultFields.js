@@ -34,7 +34,7 @@ export const FaultFields = ({ form }) => {
         label="Can the machine be used?"
         options={YES_NO_OPTIONS}
       />
-      <FormField form={form} name="attachments" control={MediaField} label="Photos and videos" allowsVideo />
+      <MediaField form={form} label="Photos and videos" allowsVideo />
       <FormField
         form={form}
         name="isHarmReported"

@@ -24,7 +24,7 @@ export const TicketCard = ({ ticket, children }) => {
 
   return (
     <Card gap="md" tone={isOverdue(ticket, now) && !ticket.isLocalOnly ? 'danger' : undefined}>
-      <Touchable onPress={() => navigation.navigate('Ticket', { id: ticket.id })} style={styles.summary}>
+      <Touchable onPress={() => navigation.navigate('Ticket', { id: ticket.id }, { pop: true })} style={styles.summary}>
         <Row style={styles.titleRow}>
           <Stack gap="none" isFlexible>
             <AppText variant="heading">{ticket.machine.name}</AppText>

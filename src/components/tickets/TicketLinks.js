@@ -19,7 +19,7 @@ export const TicketLinks = ({ ticket }) => {
               variant="secondary"
               label={label}
               isFlexible
-              onPress={() => navigation.navigate(routeName, { id })}
+              onPress={() => navigation.navigate(routeName, { id }, { pop: true })}
             />
           ),
       )}

@@ -1,5 +1,5 @@
 import { hospitalFormSchema, saveHospital } from '@mendward/domain';
-import { Button, EditPage, FormField, Page } from '../../components/common';
+import { Button, DiscardGuard, EditPage, FormField, Page } from '../../components/common';
 import { PositionField } from '../../components/hospitals/PositionField';
 import { useCommandForm } from '../../hooks/useCommandForm';
 import { createId } from '../../utils/createId';
@@ -34,6 +34,7 @@ const HospitalForm = ({ hospital, navigation }) => {
       />
       <FormField form={form} name="contactName" label="Contact name" kind="name" />
       <FormField form={form} name="contactPhone" label="Contact phone" kind="phone" />
+      {hospital && <DiscardGuard form={form} />}
     </Page>
   );
 };

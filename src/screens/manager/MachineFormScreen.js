@@ -1,7 +1,7 @@
 import { saveMachine } from '@mendward/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect } from 'react';
-import { Button, DateField, EditPage, FormField, Page, SelectField } from '../../components/common';
+import { Button, DateField, DiscardGuard, EditPage, FormField, Page, SelectField } from '../../components/common';
 import { HospitalField } from '../../components/hospitals/HospitalField';
 import { MODEL_PRESENTER } from '../../components/machines/machinePresenters';
 import { useCommandForm } from '../../hooks/useCommandForm';
@@ -59,6 +59,7 @@ const MachineForm = ({ machine, navigation, hospitalId = '', addedModelId }) => 
       />
       <FormField form={form} name="installedAt" control={DateField} label="Installed" isOptional />
       <FormField form={form} name="warrantyEnd" control={DateField} label="Warranty end" isOptional />
+      {machine && <DiscardGuard form={form} />}
     </Page>
   );
 };

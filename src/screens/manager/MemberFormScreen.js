@@ -1,5 +1,5 @@
 import { updateMember } from '@mendward/domain';
-import { Button, DetailPage, FormField, Page } from '../../components/common';
+import { Button, DetailPage, DiscardGuard, FormField, Page } from '../../components/common';
 import { AccessFields } from '../../components/team/AccessFields';
 import { useCommandForm } from '../../hooks/useCommandForm';
 
@@ -14,6 +14,7 @@ const MemberForm = ({ member, navigation }) => {
       <FormField form={form} name="displayName" label="Name" kind="name" />
       <FormField form={form} name="phone" label="Phone" kind="phone" />
       <AccessFields form={form} />
+      <DiscardGuard form={form} />
     </Page>
   );
 };

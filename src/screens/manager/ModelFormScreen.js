@@ -1,5 +1,5 @@
 import { saveModel } from '@mendward/domain';
-import { Button, EditPage, FormField, Page } from '../../components/common';
+import { Button, DiscardGuard, EditPage, FormField, Page } from '../../components/common';
 import { useCommandForm } from '../../hooks/useCommandForm';
 import { createId } from '../../utils/createId';
 
@@ -23,6 +23,7 @@ const ModelForm = ({ model, navigation }) => {
       <FormField form={form} name="manufacturer" label="Manufacturer" kind="name" />
       <FormField form={form} name="modelName" label="Model name" kind="name" />
       <FormField form={form} name="kind" label="Kind of device" placeholder="Infusion pump" />
+      {model && <DiscardGuard form={form} />}
     </Page>
   );
 };

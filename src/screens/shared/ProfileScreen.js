@@ -4,6 +4,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import User from 'lucide-react-native/icons/user';
 import { ChoiceField, ConfirmButton, DetailList, Page, RowCard, toOptions } from '../../components/common';
 import { AwayField } from '../../components/team/AwayField';
+import { LeaveCompanyButton } from '../../components/team/LeaveCompanyButton';
 import { useOrganization, useRow } from '../../hooks/useRows';
 import { useServices } from '../../hooks/useServices';
 import { useMember } from '../../hooks/useSession';
@@ -55,6 +56,7 @@ export const ProfileScreen = ({ navigation }) => {
         confirmLabel="Yes, sign out"
         onConfirm={account.signOut}
       />
+      {member.role === 'admin' && <LeaveCompanyButton />}
     </Page>
   );
 };

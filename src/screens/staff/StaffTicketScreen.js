@@ -1,4 +1,4 @@
-import { confirmTicket, isAwaitingAcceptance, reportStillBroken } from '@mendward/domain';
+import { confirmTicket, isAwaitingAcceptance, isUnfinished, reportStillBroken } from '@mendward/domain';
 import Check from 'lucide-react-native/icons/check';
 import { CommandButton, ConfirmButton, DetailPage, Row } from '../../components/common';
 import { EtaCard } from '../../components/eta/EtaCard';
@@ -55,16 +55,17 @@ export const StaffTicketScreen = ({ navigation, route }) => (
         }
         footer={ticket.status === 'resolved' && <ConfirmationButtons ticket={ticket} navigation={navigation} />}
       >
-        {ticket.priority === 'critical' && isAwaitingAcceptance(ticket) && (
-          <OnCallNotice
-            title={
-              ticket.isPending
-                ? 'This critical ticket has not been sent'
-                : 'Nobody has accepted this critical ticket yet'
-            }
-            message="If it cannot wait, phone the service team."
-          />
-        )}
+        {ticket.priority === 'critical' &&
+          (isAwaitingAcceptance(ticket) || (ticket.isPending && isUnfinished(ticket))) && (
+            <OnCallNotice
+              title={
+                ticket.isPending
+                  ? 'This critical ticket has not been sent'
+                  : 'Nobody has accepted this critical ticket yet'
+              }
+              message="If it cannot wait, phone the service team."
+            />
+          )}
         <EtaCard ticket={ticket} />
         <TechnicianContact technician={ticket.technician} />
       </TicketPage>

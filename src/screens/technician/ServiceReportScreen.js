@@ -18,8 +18,9 @@ import { useNow } from '../../hooks/useNow';
 import { createId } from '../../utils/createId';
 import { parseInteger } from '../../utils/parseInteger';
 
-// `minutesOnSite` is null until it is edited, so that a draft keeps following the timeline.
+// The outcome and the minutes are null until they are edited, so that a draft keeps following the ticket.
 const EMPTY_REPORT = {
+  outcome: null,
   workDone: '',
   attachments: [],
   parts: [],
@@ -31,13 +32,14 @@ const EMPTY_REPORT = {
 
 const ReportForm = ({ ticket, navigation }) => {
   const isWithoutVisit = canFinishWithoutVisit(ticket);
+  const defaultOutcome = isWithoutVisit ? 'fixed_remotely' : 'repaired';
   const timelineMinutes = String(getMinutesOnSite(ticket, useNow()));
   const { form, submit } = useCommandForm({
     definition: submitReport,
     draftKey: `report:${ticket.id}`,
     defaultValues: {
       ...EMPTY_REPORT,
-      outcome: isWithoutVisit ? 'fixed_remotely' : 'repaired',
+
       wasOutOfUse: !ticket.isMachineUsable,
     },
     toInput: (values) => ({
@@ -45,11 +47,13 @@ const ReportForm = ({ ticket, navigation }) => {
       ticketId: ticket.id,
       reportId: createId(),
       isWithoutVisit,
+      outcome: values.outcome ?? defaultOutcome,
       minutesOnSite: parseInteger(values.minutesOnSite ?? timelineMinutes),
       parts: values.parts.map((part) => ({ ...part, qty: parseInteger(part.qty) })),
     }),
     onSent: () => navigation.goBack(),
   });
+  const outcome = useFieldValue(form, 'outcome') ?? defaultOutcome;
   const minutesOnSite = useFieldValue(form, 'minutesOnSite') ?? timelineMinutes;
 
   return (
@@ -64,13 +68,14 @@ const ReportForm = ({ ticket, navigation }) => {
       <FormField
         form={form}
         name="outcome"
+        value={outcome}
         control={ChoiceField}
         label="Outcome"
         options={toOptions(REPAIR_OUTCOME_LABELS)}
         hint="“Beyond repair” retires the machine."
       />
       <FormField form={form} name="workDone" label="Work done" multiline />
-      <FormField form={form} name="attachments" control={MediaField} label="Photos of the result" />
+      <MediaField form={form} label="Photos of the result" />
       <PartsField form={form} />
       <ReadingsField form={form} />
       <FormField

@@ -1,3 +1,5 @@
+import { UserError } from '../../utils/errors';
+
 const LONG_EDGE_720P = 1280;
 
 export const getVideoSeconds = (asset) => asset.duration / 1000;
@@ -10,6 +12,8 @@ export const compressVideo = async (asset) => {
     compressionMethod: 'auto',
     maxSize: LONG_EDGE_720P,
     minimumFileSizeForCompress: 0,
-  });
+  }).catch(() => asset.uri);
+  // On iOS a failed export resolves with the original file instead of rejecting.
+  if (uri === asset.uri) throw new UserError('That video cannot be converted. Record it again, or add a photo.');
   return { uri, mimeType: 'video/mp4' };
 };

@@ -33,8 +33,10 @@ export const renderApp = async (company, member, adapters) => {
 
 /** Presses the control with that accessible name, and waits for the work that it starts. */
 export const pressControl = async (name, role = 'button') => {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  const control = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => {
+    fireEvent.press(control);
+  });
 };
 
 export const fillFields = async (valuesByLabel) => {
