@@ -19,7 +19,9 @@ const runBatches = async (seeds) => {
     const result = await fc.check(property, { seed, numRuns: BATCH_SIZE, includeErrorInReport: true });
     if (result.failed) {
       const replayCommand = `npm run soak -- --schedules ${BATCH_SIZE} --seed ${seed}`;
-      throw new Error(`${fc.defaultReportMessage(result)}\nReplay with: ${replayCommand}`);
+      console.error(`${fc.defaultReportMessage(result)}\nReplay with: ${replayCommand}`);
+      parentPort.postMessage({ failedBatchCount: 1 });
+      continue;
     }
     const refusalCount = receipts.filter(({ refusal }) => refusal).length;
     parentPort.postMessage({ scheduleCount: result.numRuns, commandCount: receipts.length, refusalCount });
@@ -32,14 +34,19 @@ const startWorkers = () => {
   });
   const seeds = Array.from({ length: Math.ceil(values.schedules / BATCH_SIZE) }, (_, i) => Number(values.seed) + i);
   const workerCount = Math.min(availableParallelism(), seeds.length);
-  const totals = { scheduleCount: 0, commandCount: 0, refusalCount: 0 };
+  const totals = { scheduleCount: 0, commandCount: 0, refusalCount: 0, failedBatchCount: 0 };
 
   const reportProgress = (counts) => {
-    for (const name of Object.keys(totals)) totals[name] += counts[name];
-    const { scheduleCount, commandCount, refusalCount } = totals;
-    if (scheduleCount % 1000 !== 0 && scheduleCount < seeds.length * BATCH_SIZE) return;
-    const seconds = Math.round(process.uptime());
-    console.log(`${scheduleCount} schedules passed: ${commandCount} commands, ${refusalCount} refused, ${seconds} s`);
+    for (const [name, count] of Object.entries(counts)) totals[name] += count;
+    const { scheduleCount, commandCount, refusalCount, failedBatchCount } = totals;
+    process.exitCode = failedBatchCount > 0 ? 1 : 0;
+
+    const batchCount = scheduleCount / BATCH_SIZE + failedBatchCount;
+    if (batchCount % 10 !== 0 && batchCount < seeds.length) return;
+    console.log(
+      `${scheduleCount} schedules passed (${commandCount} commands, ${refusalCount} of them refused), ` +
+        `${failedBatchCount} batches failed, ${Math.round(process.uptime())} s`,
+    );
   };
 
   for (let workerIndex = 0; workerIndex < workerCount; workerIndex += 1) {

@@ -51,3 +51,23 @@ for (const network of ['offline', 'unresponsive', 'loginPage']) {
     assert.deepEqual(getIntervalsInMinutes(uploadAttemptTimes.slice(offlineAttemptCount)), [1, 5, 30]);
   });
 }
+
+test('setting the clock back does not postpone an upload’s retries', async () => {
+  const { device, runFor, uploadAttemptTimes } = await startFailingUpload();
+  await runFor(3 * MINUTE_MS);
+  device.clockSkewMs = -24 * HOUR_MS;
+  await runFor(2 * HOUR_MS);
+  assert.deepEqual(getIntervalsInMinutes(uploadAttemptTimes), [1, 5, 30]);
+});
+
+test('an upload that finishes after sign-out writes nothing to the stored queue', async () => {
+  const scenario = await startScenario('nurse');
+  const { device, sendTicket, runUntil, waitFor, waitForSync, uploadAttemptTimes } = scenario;
+  await sendTicket({ attachments: [device.pickPhoto()] });
+  await runUntil(() => uploadAttemptTimes.length === 1);
+  await waitFor(device.account.signOut());
+
+  const expectedValues = new Map(device.disk.values);
+  await waitForSync();
+  assert.deepEqual(device.disk.values, expectedValues);
+});

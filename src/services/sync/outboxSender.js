@@ -63,10 +63,10 @@ export const createOutboxSender = ({ member, api, outbox, clock, onReply }) => {
       retryDelayMs = FIRST_RETRY_DELAY_MS;
       startRun();
     },
-    /** Sends an empty batch, which also measures the clock offset. Resolves to whether the server replied. */
+    /** Sends an empty batch, which also measures the clock offset. Resolves to whether it got a reply before `stop`. */
     probeServer: () =>
       sendBatch([]).then(
-        () => true,
+        () => !isStopped,
         () => false,
       ),
     stop: () => {

@@ -71,7 +71,10 @@ export const startSync = async (member, { api, storage, reportError }) => {
   };
   const setOnline = (isOnline) => {
     // The OS reports nothing when a connected network starts to reach the server again.
-    if (isOnline && connectionStore.getState().status === 'offline') sender.restart();
+    if (isOnline && connectionStore.getState().status === 'offline') {
+      sender.restart();
+      sender.probeServer();
+    }
     connectionStore.setState({ status: isOnline ? 'online' : 'offline' });
   };
 
@@ -116,6 +119,8 @@ export const startSync = async (member, { api, storage, reportError }) => {
     probeServer: sender.probeServer,
     /** Stores a command and resolves without waiting for the network. `commandId` defaults to a new id. */
     send: async (definition, payload, commandId) => {
+      // An upload can finish after sign-out, when the next session may already own the stored queue.
+      if (isStopped) throw new Error(`The session has ended: type=${definition.type}`);
       const { data, refusal } = parseInput(definition.schema, payload);
       if (refusal) throw new UserError(refusal.message);
       await outbox.enqueue(definition.type, data, commandId);
