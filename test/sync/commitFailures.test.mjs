@@ -4,12 +4,16 @@ import { commentOnTicket } from '@mendward/domain';
 import { applyCommandBatch } from '../../functions/src/services/commandService.js';
 import { createCompanyWithTicket } from '../support/testCompany.mjs';
 
-const INVALID_ARGUMENT = 3;
-const UNAVAILABLE = 14;
+const INVALID_ARGUMENT = { code: 3, message: 'Transaction too big.' };
+const TRANSIENT_FAILURES = [
+  { code: 2, message: 'Stream removed' },
+  { code: 3, message: 'The referenced transaction has expired or is no longer valid.' },
+  { code: 14, message: 'The service is unavailable.' },
+];
 const TEXTS = ['A', 'B', 'C', 'D', 'E'];
 
 /** Sends one comment per text to a database that fails with `code` to commit when `shouldFail(commentTexts)`. */
-const sendComments = async (code, shouldFail) => {
+const sendComments = async ({ code, message }, shouldFail) => {
   const { services, buildCommand, findRows, nurse, ticket } = await createCompanyWithTicket();
   const { runTransaction } = services.database;
   services.database.runTransaction = (callback) =>
@@ -20,7 +24,7 @@ const sendComments = async (code, shouldFail) => {
         transaction.setRow(collection, row);
       };
       const result = await callback({ ...transaction, setRow });
-      if (shouldFail(commentTexts)) throw Object.assign(new Error(`Commit failed: code=${code}`), { code });
+      if (shouldFail(commentTexts)) throw Object.assign(new Error(message), { code });
       return result;
     });
 
@@ -43,9 +47,11 @@ test('a command that the database rejects is refused, and the rest of its batch 
   });
 });
 
-test('a database outage refuses nothing, so that the device sends the batch again', async () => {
-  await assert.rejects(
-    sendComments(UNAVAILABLE, (texts) => texts.length > 0),
-    { code: UNAVAILABLE },
-  );
-});
+for (const failure of TRANSIENT_FAILURES) {
+  test(`a transient failure refuses nothing, so that the device sends the batch again: code=${failure.code}`, async () => {
+    await assert.rejects(
+      sendComments(failure, (texts) => texts.length > 0),
+      failure,
+    );
+  });
+}

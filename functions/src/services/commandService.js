@@ -9,6 +9,7 @@ const RECEIPT_LIFETIME_MS = 90 * DAY_MS;
 // The gRPC statuses that describe the database rather than the request, so that the same batch can succeed later.
 const TRANSIENT_STATUSES = {
   CANCELLED: 1,
+  UNKNOWN: 2,
   DEADLINE_EXCEEDED: 4,
   RESOURCE_EXHAUSTED: 8,
   ABORTED: 10,
@@ -17,6 +18,10 @@ const TRANSIENT_STATUSES = {
   UNAUTHENTICATED: 16,
 };
 const INTERNAL_ERROR = refuse('internal', 'The server could not process this change.');
+
+// An expired transaction has the status INVALID_ARGUMENT, so Firestore's own client also tells it by its message.
+const isTransientError = ({ code, message }) =>
+  Object.values(TRANSIENT_STATUSES).includes(code) || /transaction has expired/.test(message);
 
 /** Runs one command against `store`. Returns its refusal, or null if it was applied. */
 export const executeCommand = async (store, command, { actor, now }) => {
@@ -94,7 +99,7 @@ export const applyCommandBatch = async (services, userId, commands) => {
   try {
     return await commitBatch(services, userId, commands, executeInIsolation);
   } catch (error) {
-    if (commands.length === 0 || Object.values(TRANSIENT_STATUSES).includes(error.code)) throw error;
+    if (commands.length === 0 || isTransientError(error)) throw error;
     services.logger.error(`Commit failed: commandCount=${commands.length} firstId=${commands[0].id}`, error);
   }
   if (commands.length === 1) return commitBatch(services, userId, commands, () => INTERNAL_ERROR.refusal);

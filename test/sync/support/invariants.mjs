@@ -125,6 +125,9 @@ export const assertNoRollback = ({ server }, device, sync, ledger) => {
     const shownStatus = statusesByTicketId.get(ticketId);
     if (actorId !== member.id || getStatusRank(shownStatus) >= getStatusRank(toStatus)) continue;
 
+    // An addition to a ticket that was finished meanwhile opens a new one, which the device could not foresee.
+    if (toStatus === 'open' && ledger.storedById.has(ticketId)) continue;
+
     const isFromDevice = [...ledger.storedById].some(
       ([commandId, stored]) => stored.device === device && id.startsWith(getCommandKey(member.id, commandId)),
     );
