@@ -1,4 +1,4 @@
-import { matchesFilters } from '@mendward/domain';
+import { idSchema, matchesFilters } from '@mendward/domain';
 import { hashKey, skipToken, useQueries } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
@@ -66,7 +66,8 @@ export const useLiveQuery = (query, { isEnabled = true } = {}) => {
 export const useRow = (collection, id) => {
   const standing = useStandingSource(collection);
   const standingRow = indexRows(standing.rows).get(id);
-  const isEnabled = Boolean(id) && !standingRow && !standing.isLoading;
+  // The id can come from a link, and Firestore throws on one that is not a document id.
+  const isEnabled = idSchema.safeParse(id).success && !standingRow && !standing.isLoading;
   const single = useLiveQuery({ collection, id }, { isEnabled });
 
   const row = isEnabled ? single.rows[0] : standingRow;

@@ -1,12 +1,30 @@
 import { getUserKey } from '../config/storageKeys';
-import { createPersistedStore } from '../store/createPersistedStore';
 import { createId } from '../utils/createId';
 
-/** Resolves to the store of a member's drafts: form values by draft key. */
+/**
+ * Resolves to the store of a member's drafts: form values by draft key. Each draft has its own storage key, so a
+ * keystroke rewrites only that draft. `setState` takes the drafts that changed; undefined deletes one.
+ */
 export const loadDraftStore = async (member, { storage }) => {
-  const draftStore = createPersistedStore(storage, getUserKey(member.id, 'drafts'), {});
-  await draftStore.persist.rehydrate();
-  return draftStore;
+  const keyPrefix = getUserKey(member.id, 'drafts:');
+  const drafts = {};
+  for (const key of (await storage.getAllKeys()).filter((name) => name.startsWith(keyPrefix))) {
+    drafts[key.slice(keyPrefix.length)] = await storage
+      .getItem(key)
+      .then(JSON.parse)
+      .catch(() => undefined);
+  }
+
+  const writeDraft = ([draftKey, values]) =>
+    values ? storage.setItem(keyPrefix + draftKey, JSON.stringify(values)) : storage.removeItem(keyPrefix + draftKey);
+
+  return {
+    getState: () => drafts,
+    setState: (changedDrafts) => {
+      Object.assign(drafts, changedDrafts);
+      return Promise.all(Object.entries(changedDrafts).map(writeDraft));
+    },
+  };
 };
 
 /** Saves a draft, or deletes it when `values` is undefined. A failed write is reported and does not stop the form. */

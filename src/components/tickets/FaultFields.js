@@ -1,10 +1,11 @@
 import { SYMPTOMS } from '@mendward/domain';
 import { useFieldValue } from '../../hooks/useCommandForm';
-import { ChoiceField, FormField, ToggleField, YES_NO_OPTIONS } from '../common';
+import { ChoiceField, FormField, ToggleField } from '../common';
 import { MediaField } from '../media/MediaField';
 import { DiagnosisAnswers } from './DiagnosisAnswers';
 import { OnCallNotice } from './OnCallNotice';
 import { PriorityField } from './PriorityField';
+import { UsableField } from './UsableField';
 
 const SYMPTOM_OPTIONS = SYMPTOMS.map((symptom) => ({ label: symptom.label, value: symptom }));
 
@@ -27,13 +28,7 @@ export const FaultFields = ({ form }) => {
       <FormField form={form} name="description" label="What is wrong?" multiline />
       <FormField form={form} name="priority" control={PriorityField} />
       {priority === 'critical' && <OnCallNotice title="Patient first: move to backup equipment" />}
-      <FormField
-        form={form}
-        name="isMachineUsable"
-        control={ChoiceField}
-        label="Can the machine be used?"
-        options={YES_NO_OPTIONS}
-      />
+      <FormField form={form} name="isMachineUsable" control={UsableField} />
       <MediaField form={form} label="Photos and videos" allowsVideo />
       <FormField
         form={form}

@@ -2,9 +2,10 @@ import { MAINTENANCE_OUTCOME_LABELS, recordMaintenance } from '@mendward/domain'
 import { useNavigation } from '@react-navigation/native';
 import { useCommandForm, useFieldValue } from '../../hooks/useCommandForm';
 import { createId } from '../../utils/createId';
-import { Button, ChoiceField, FormField, Page, toOptions, YES_NO_OPTIONS } from '../common';
+import { Button, ChoiceField, FormField, Page, toOptions } from '../common';
 import { ReadingsField } from '../reports/ReadingsField';
 import { PriorityField } from '../tickets/PriorityField';
+import { UsableField } from '../tickets/UsableField';
 
 const OUTCOME_HINTS = {
   fault_found: 'A ticket is opened for the fault.',
@@ -54,13 +55,7 @@ export const MaintenanceForm = ({ visitId, machineId, ...pageProps }) => {
       {isFault && (
         <>
           <FormField form={form} name="priority" control={PriorityField} />
-          <FormField
-            form={form}
-            name="isMachineUsable"
-            control={ChoiceField}
-            label="Can the machine be used?"
-            options={YES_NO_OPTIONS}
-          />
+          <FormField form={form} name="isMachineUsable" control={UsableField} />
         </>
       )}
     </Page>

@@ -4,6 +4,7 @@ import { getQueryHash, getQueryKey, mergeRows } from './rows';
 import { getNewestUpdatedAt, getResumeQuery, setWatermark } from './watermarks';
 
 const RESUBSCRIBE_DELAY_MS = 15_000;
+const STALL_TIMEOUT_MS = 2000;
 
 /**
  * Keeps Firestore listeners and copies their rows into `queryClient`. The snapshots of one server change are
@@ -53,11 +54,19 @@ export const createLiveQueries = ({
     onChange();
   };
 
+  // One listener that falls behind while the others are current would hold back every query's rows.
+  const restartIfStalled = (subscription) => {
+    const isConnected = [...subscriptions.values()].some(({ status }) => status === 'current');
+    if (isConnected) restartListeners((candidate) => candidate === subscription && candidate.status === 'catchingUp');
+  };
+
   const startListener = (subscription) => {
     const { query, hash } = subscription;
     const handleResult = ({ rows, isCurrent }) => {
       // Whatever made other listeners fail, such as an expired token, may be over.
       if (isCurrent && subscription.status !== 'current') restartListeners(({ status }) => status === 'failed');
+      if (!isCurrent && subscription.status === 'current')
+        setTimeout(() => restartIfStalled(subscription), STALL_TIMEOUT_MS);
       subscription.status = isCurrent ? 'current' : 'catchingUp';
       // Rows are archived, never deleted, so a document's empty snapshot does not replace its saved row.
       const isEmptyDocument = Boolean(query.id) && rows.length === 0;
