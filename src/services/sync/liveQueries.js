@@ -1,5 +1,6 @@
 import { notifyManager } from '@tanstack/react-query';
 import { createStore } from 'zustand';
+import { subscribeFromStart } from './firstLoad';
 import { getQueryHash, getQueryKey, mergeRows } from './rows';
 import { getNewestUpdatedAt, getResumeQuery, setWatermark } from './watermarks';
 
@@ -90,7 +91,9 @@ export const createLiveQueries = ({
     subscription.stopListener?.();
     subscription.status = 'catchingUp';
     const serverQuery = query.isIncremental ? getResumeQuery(queryClient, query) : query;
-    subscription.stopListener = api.subscribeToQuery(serverQuery, handleResult, handleError);
+    subscription.stopListener = serverQuery
+      ? api.subscribeToQuery(serverQuery, handleResult, handleError)
+      : subscribeFromStart(api, query, handleResult, handleError);
   };
 
   const restartListeners = (predicate) => [...subscriptions.values()].filter(predicate).forEach(startListener);

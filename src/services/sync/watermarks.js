@@ -26,11 +26,17 @@ export const setWatermark = (queryClient, query, syncedAt) => {
   }));
 };
 
-/** Returns an incremental query narrowed to the rows that changed after its watermark, if it has a valid one. */
+/** Returns an incremental query narrowed to the rows that changed after the server time `syncedAt`. */
+export const getChangesQuery = (query, syncedAt) => ({
+  ...query,
+  where: [...query.where, ['updatedAt', '>', syncedAt - OVERLAP_MS]],
+});
+
+/** Returns the query for the changes since an incremental query's watermark, or null if it has no valid one. */
 export const getResumeQuery = (queryClient, query) => {
   const rows = getCachedRows(queryClient, query);
   const watermark = queryClient.getQueryData(getWatermarkKey(query));
   // The two are saved separately, so another browser tab may have saved older rows than the watermark describes.
-  if (!rows || !watermark || getNewestUpdatedAt(rows) < watermark.newestUpdatedAt) return query;
-  return { ...query, where: [...query.where, ['updatedAt', '>', watermark.syncedAt - OVERLAP_MS]] };
+  if (!rows || !watermark || getNewestUpdatedAt(rows) < watermark.newestUpdatedAt) return null;
+  return getChangesQuery(query, watermark.syncedAt);
 };
