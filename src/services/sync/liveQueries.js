@@ -123,6 +123,19 @@ export const createLiveQueries = ({
     },
     /** Takes a query of the React Query cache. */
     isSubscribed: ({ queryHash }) => subscriptions.has(queryHash),
+    /** Stops the incremental queries during `action`, a bulk write, so that the cache is rebuilt and saved once. */
+    pauseDirectoryDuring: async (action) => {
+      const isIncremental = ({ query }) => query.isIncremental;
+      for (const subscription of [...subscriptions.values()].filter(isIncremental)) {
+        subscription.stopListener();
+        subscription.status = 'catchingUp';
+      }
+      try {
+        return await action();
+      } finally {
+        restartListeners(isIncremental);
+      }
+    },
     retryFailed: () => restartListeners(({ hash }) => errorStore.getState()[hash]),
     stop: () => {
       unsubscribeFromSync();
