@@ -106,7 +106,7 @@ export const openDevice = async (browser, contextOptions = {}) => {
     },
     close: async () => {
       await context.close();
-      proxy.stop();
+      await proxy.stop();
     },
   };
 };
