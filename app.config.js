@@ -16,6 +16,7 @@ module.exports = {
   version: require('./package.json').version,
   scheme: 'mendward',
   platforms: ['ios', 'android', 'web'],
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   backgroundColor: NAVY,
   icon: resolvePath('assets/icon.png'),

@@ -12,7 +12,9 @@ const calendarDateFormat = new Intl.DateTimeFormat(undefined, {
 });
 
 export const formatTime = (timestamp) => timeFormat.format(timestamp);
-export const formatDay = (timestamp) => dayFormat.format(timestamp);
+/** Formats a day with its weekday, or with its year if that is not the current one. */
+export const formatDay = (timestamp) =>
+  (new Date(timestamp).getFullYear() === new Date().getFullYear() ? dayFormat : dateFormat).format(timestamp);
 export const formatDate = (timestamp) => dateFormat.format(timestamp);
 export const formatDateTime = (timestamp) => `${formatDay(timestamp)}, ${formatTime(timestamp)}`;
 
