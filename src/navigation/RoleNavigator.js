@@ -2,14 +2,22 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
+import { Platform } from 'react-native';
 import { AlertBanner } from '../components/notifications/AlertBanner';
 import { useIsWide, useTheme } from '../hooks/useTheme';
 import { createLinking } from './linking';
 import { RoleTabs } from './RoleTabs';
+import { RouteVisibility } from './RouteVisibility';
 import { SideRailLayout } from './SideRailLayout';
 
 const Stack = createNativeStackNavigator();
 const DOCUMENT_TITLE = { formatter: () => 'Mendward' };
+
+// In a browser, the default presentation sets `display: none` on a covered screen. FlashList then measures every row
+// as 0 high and renders all of them.
+const SCREEN_OPTIONS = { headerShown: false, presentation: Platform.OS === 'web' ? 'transparentModal' : 'card' };
+
+const renderScreenLayout = ({ route, children }) => <RouteVisibility route={route}>{children}</RouteVisibility>;
 
 const getRouteId = ({ params }) => params?.id;
 
@@ -29,7 +37,8 @@ export const RoleNavigator = ({ routes }) => {
     <NavigationContainer linking={linking} theme={theme} documentTitle={DOCUMENT_TITLE}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={SCREEN_OPTIONS}
+        screenLayout={renderScreenLayout}
         layout={(layoutProps) => <SideRailLayout tabs={listedTabs} hasRail={hasRail} {...layoutProps} />}
       >
         <Stack.Screen name="Tabs">

@@ -1,22 +1,20 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useNavigationState } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
 import { ScreenFrameContext } from '../hooks/useScreenFrame';
 import { SPACE, TAB_BAR } from '../theme/tokens';
 import { FloatingTabBar } from './FloatingTabBar';
+import { RouteVisibility } from './RouteVisibility';
 
 const Tabs = createBottomTabNavigator();
 
-const TabFrame = ({ routeName, isTopLevel, hasRail, children }) => {
-  const isActive = useNavigationState((state) => state.routes[state.index].name === routeName);
+const TabFrame = ({ route, isTopLevel, hasRail, children }) => {
   const frame = useMemo(
     () => ({ isTopLevel, tabBarInset: hasRail ? 0 : TAB_BAR.height + SPACE.sm }),
     [isTopLevel, hasRail],
   );
   return (
     <ScreenFrameContext value={frame}>
-      <View style={[styles.screen, !isActive && styles.inactive]}>{children}</View>
+      <RouteVisibility route={route}>{children}</RouteVisibility>
     </ScreenFrameContext>
   );
 };
@@ -27,7 +25,7 @@ export const RoleTabs = ({ tabs, listedTabs, hasRail }) => (
     screenOptions={{ headerShown: false, freezeOnBlur: true }}
     tabBar={(tabBarProps) => !hasRail && <FloatingTabBar tabs={listedTabs} {...tabBarProps} />}
     screenLayout={({ route, children }) => (
-      <TabFrame routeName={route.name} isTopLevel={listedTabs.some((tab) => tab.name === route.name)} hasRail={hasRail}>
+      <TabFrame route={route} isTopLevel={listedTabs.some((tab) => tab.name === route.name)} hasRail={hasRail}>
         {children}
       </TabFrame>
     )}
@@ -37,9 +35,3 @@ export const RoleTabs = ({ tabs, listedTabs, hasRail }) => (
     ))}
   </Tabs.Navigator>
 );
-
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  // A browser keeps inactive tabs in the page, where the keyboard could otherwise still reach them.
-  inactive: Platform.select({ web: { visibility: 'hidden' }, default: {} }),
-});

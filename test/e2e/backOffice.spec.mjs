@@ -1,4 +1,5 @@
 import { HOUR_MS, saveHospital } from '@mendward/domain';
+import { createEmulatorCompany } from '../support/emulatorServices.mjs';
 import { expect, test } from './fixtures.mjs';
 import { readStoredText, tapEach } from './steps.mjs';
 
@@ -77,4 +78,19 @@ test('a ticket turns overdue on the board with no refresh', async ({ company, op
   await manager.page.clock.setSystemTime(Date.now() + 5 * HOUR_MS);
 
   await expect(manager.getText(/^Overdue by/)).toBeVisible();
+});
+
+test('a covered list keeps its layout, so it renders only the rows in view', async ({ openApp }) => {
+  const company = await createEmulatorCompany(async ({ addMachine, hospital, model }) => {
+    for (let index = 0; index < 200; index += 1)
+      await addMachine({ hospitalId: hospital.id, modelId: model.id, serial: `L-${index}` });
+  });
+  const manager = await openApp(company.manager);
+  await manager.openTab('More');
+  await tapEach(manager, ['Equipment', /SN L-0/, 'Edit machine']);
+  await manager.getButton('Save machine').waitFor();
+
+  const rowHeights = await manager.page.getByText(/SN L-/).evaluateAll((rows) => rows.map((row) => row.offsetHeight));
+  expect(Math.min(...rowHeights)).toBeGreaterThan(0);
+  expect(rowHeights.length).toBeLessThan(50);
 });

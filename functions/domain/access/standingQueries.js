@@ -2,8 +2,9 @@ import { UNFINISHED_STATUSES } from '../tickets/status.js';
 import { getScopeFilters } from './queries.js';
 import { ANY_REGION } from './regions.js';
 
-export const NOTIFICATION_LIMIT = 50;
-const RECENT_TICKET_LIMIT = 20;
+export const NOTIFICATION_LIMIT = 30;
+// A technician's recent tickets also give the count of jobs done today.
+const RECENT_TICKET_LIMITS = { staff: 10, technician: 20, manager: 20, admin: 20 };
 const RECEIPT_LIMIT = 20;
 const RECENT_VISIT_LIMIT = 20;
 const NEXT_VISIT_LIMIT = 10;
@@ -29,7 +30,10 @@ const createCatalogQuery = (member, collection) => ({
 // The second query keeps a ticket in view when it finishes and leaves the first.
 const createTicketQueries = (member, statuses, filters = []) => [
   createQuery(member, 'tickets', [...filters, ['status', 'in', statuses]]),
-  createQuery(member, 'tickets', filters, { orderBy: ['statusChangedAt', 'desc'], limit: RECENT_TICKET_LIMIT }),
+  createQuery(member, 'tickets', filters, {
+    orderBy: ['statusChangedAt', 'desc'],
+    limit: RECENT_TICKET_LIMITS[member.role],
+  }),
 ];
 
 const getCommonQueries = (member) => [
