@@ -89,6 +89,22 @@ test('an expired token does not erase saved rows', async () => {
   assert.equal(getShownRows('hospitals').length, 1);
 });
 
+test('a finished job stays finished when the token expires while the queries catch up', async () => {
+  for (let seed = 1; seed <= 20; seed += 1) {
+    const scenario = await startScenario('technician', { status: 'in_progress', seed });
+    const { device, ticket, send, runFor, waitForSync, getShownRows } = scenario;
+    device.callFaults.push('disconnectAfterReply');
+    await send(submitReport, createReportPayload(ticket.id));
+    await waitForSync();
+
+    device.setNetwork('online');
+    await runFor(200);
+    device.setTokenExpired(true);
+    await waitForSync();
+    assert.equal(getShownRows('tickets')[0]?.status, 'resolved', `seed=${seed}`);
+  }
+});
+
 test('250 commands queued offline arrive in order and leave the outbox', async () => {
   const { device, sendComment, runFor, getServerComments, getStoredKeys } = await startScenario('nurse');
   const texts = Array.from({ length: 250 }, (_, index) => `Comment ${index}`);

@@ -16,7 +16,9 @@ const runBatches = async (seeds) => {
     const property = fc.asyncProperty(scheduleArbitrary, async (schedule) => {
       receipts.push(...(await runSchedule(company, schedule)));
     });
-    const result = await fc.check(property, { seed, numRuns: BATCH_SIZE, includeErrorInReport: true });
+    // Shrinking takes minutes, so it is left to the replay of a single batch.
+    const options = { seed, numRuns: BATCH_SIZE, includeErrorInReport: true, endOnFailure: seeds.length > 1 };
+    const result = await fc.check(property, options);
     if (result.failed) {
       const replayCommand = `npm run soak -- --schedules ${BATCH_SIZE} --seed ${seed}`;
       console.error(`${fc.defaultReportMessage(result)}\nReplay with: ${replayCommand}`);

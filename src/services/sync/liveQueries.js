@@ -7,10 +7,19 @@ import { getNewestUpdatedAt, getResumeQuery, setWatermark } from './watermarks';
 const RESUBSCRIBE_DELAY_MS = 15_000;
 const STALL_TIMEOUT_MS = 2000;
 
+// Rules deny what is missing or no longer the member's to read. A standing query is theirs to read until their
+// membership says otherwise, so its denial means that their token has expired, and its saved rows stay.
+const getErrorStatus = (error, isStandingQuery) => {
+  if (error.code !== 'permission-denied') return 'failed';
+  return isStandingQuery ? 'unauthorized' : 'denied';
+};
+
+const hasFailed = ({ status }) => ['unauthorized', 'failed'].includes(status);
+
 /**
  * Keeps Firestore listeners and copies their rows into `queryClient`. The snapshots of one server change are
  * copied together, and `onChange` is then called once. A subscription's `status` is "catchingUp", "current",
- * "denied" or "failed".
+ * "denied", "unauthorized" or "failed".
  */
 export const createLiveQueries = ({
   api,
@@ -37,12 +46,12 @@ export const createLiveQueries = ({
 
   const flushSnapshots = () => {
     const all = [...subscriptions.values()];
-    const hasStatus = (status) => all.some((subscription) => subscription.status === status);
     // Queries catch up one at a time, and a command cannot be previewed over rows that hold part of its result.
-    if (hasStatus('catchingUp') && hasWaitingCommands()) return;
+    const isCatchingUp = all.some(({ status }) => ['catchingUp', 'unauthorized'].includes(status));
+    if (isCatchingUp && hasWaitingCommands()) return;
 
     // A receipt ends its command's preview, so it waits until every query has caught up with that command.
-    const isComplete = !hasStatus('catchingUp') && !hasStatus('failed');
+    const isComplete = !isCatchingUp && !all.some(hasFailed);
     const ready = all.filter(
       ({ query, bufferedRows }) => bufferedRows && (isComplete || query.collection !== 'receipts'),
     );
@@ -65,7 +74,7 @@ export const createLiveQueries = ({
     const { query, hash } = subscription;
     const handleResult = ({ rows, isCurrent }) => {
       // Whatever made other listeners fail, such as an expired token, may be over.
-      if (isCurrent && subscription.status !== 'current') restartListeners(({ status }) => status === 'failed');
+      if (isCurrent && subscription.status !== 'current') restartListeners(hasFailed);
       if (!isCurrent && subscription.status === 'current')
         setTimeout(() => restartIfStalled(subscription), STALL_TIMEOUT_MS);
       subscription.status = isCurrent ? 'current' : 'catchingUp';
@@ -76,13 +85,10 @@ export const createLiveQueries = ({
       if (query.collection === 'receipts') onConnectionChange(isCurrent);
     };
     const handleError = (error) => {
-      const isDenied = error.code === 'permission-denied';
-      // Rules deny what is missing or no longer the member's to read. A standing query is always theirs to read
-      // until their membership says otherwise, so its denial is a failure, and its saved rows stay.
-      subscription.status = isDenied && !standingQueries.includes(query) ? 'denied' : 'failed';
+      subscription.status = getErrorStatus(error, standingQueries.includes(query));
       if (subscription.status === 'denied' && query.id) subscription.bufferedRows = [];
       else errorStore.setState({ [hash]: error });
-      if (!isDenied) reportError(error, `listen:${query.collection}`);
+      if (subscription.status === 'failed') reportError(error, `listen:${query.collection}`);
 
       const timer = setTimeout(() => startListener(subscription), RESUBSCRIBE_DELAY_MS);
       subscription.stopListener = () => clearTimeout(timer);
