@@ -6,6 +6,7 @@ import * as logger from 'firebase-functions/logger';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { CONTROLLERS } from './controllers/index.js';
 import { SCHEDULED_JOBS } from './cron/index.js';
+import { createCallLimiter } from './services/callLimitService.js';
 import { runController } from './services/controllerService.js';
 import { createFirestoreDatabase } from './services/firestoreDatabase.js';
 
@@ -32,15 +33,18 @@ export const createFunctions = ({ mailer, push, clock, runtimeOptions, optionsBy
   const database = createFirestoreDatabase(getFirestore(app));
   const services = { database, auth: getAuth(app), mailer, push, clock, logger };
 
+  const checkCallLimit = createCallLimiter();
+
   const callables = Object.entries(CONTROLLERS).map(([name, controller]) => [
     name,
     onCall(
       { ...runtimeOptions, ...controller.runtimeOptions, ...optionsByName[name] },
-      ({ data, auth, rawRequest }) => {
+      async ({ data, auth, rawRequest }) => {
         const user = auth
           ? { id: auth.uid, email: auth.token.email, isEmailVerified: auth.token.email_verified }
           : null;
-        return runController(controller, { data, user, ipAddress: getCallerAddress(rawRequest) }, services);
+        const request = { data, user, ipAddress: getCallerAddress(rawRequest) };
+        return (await checkCallLimit(request)) ?? runController(controller, request, services);
       },
     ),
   ]);

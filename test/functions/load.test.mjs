@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { acceptJob, createTicket } from '@mendward/domain';
+import { MAX_POINTS_PER_MINUTE } from '../../functions/src/services/callLimitService.js';
 import { applyCommandBatch } from '../../functions/src/services/commandService.js';
 import { createHttpCaller } from '../support/callables.mjs';
 import { createEmulatorCompany, emulatorServices } from '../support/emulatorServices.mjs';
@@ -57,6 +58,13 @@ test('200 tickets filed at once all arrive, with exact figures', async () => {
   const figures = await company.findRows('figures');
   const openedCount = figures.reduce((total, { hospitals }) => total + hospitals[company.hospital.id].opened, 0);
   assert.deepEqual([(await company.findRows('tickets')).length, openedCount], [200, 200]);
+});
+
+test('a flood of commands is refused by the callable', async () => {
+  const user = { id: randomUUID() };
+  const call = await createHttpCaller(user);
+  const reply = await call('applyCommands', { userId: user.id, commands: Array(MAX_POINTS_PER_MINUTE + 1).fill({}) });
+  assert.equal(reply.refusal.code, 'rate_limited');
 });
 
 test('a command sent twice through the callable is applied once', async () => {

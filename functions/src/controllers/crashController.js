@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { crashSchema, DAY_MS, HOUR_MS, refuse } from '@mendward/domain';
-import { consumeRateLimit } from '../services/rateLimitService.js';
+import { crashSchema, DAY_MS, HOUR_MS } from '@mendward/domain';
+import { consumeRateLimits } from '../services/rateLimitService.js';
 
-const CRASH_LIMIT = { maxCount: 20, windowMs: HOUR_MS };
+const CRASH_LIMIT = { maxCount: 20, windowMs: HOUR_MS, message: 'Too many crash records were sent in the last hour.' };
 const CRASH_LIFETIME_MS = 30 * DAY_MS;
 
 export const recordCrash = {
@@ -10,9 +10,9 @@ export const recordCrash = {
   isPublic: true,
   schema: crashSchema,
   handle: async ({ input, user, ipAddress }, services) => {
-    if (!(await consumeRateLimit(services, `crash:${user?.id ?? ipAddress}`, CRASH_LIMIT))) {
-      return refuse('rate_limited', 'Too many crash records were sent in the last hour.');
-    }
+    const refusal = await consumeRateLimits(services, [{ ...CRASH_LIMIT, key: `crash:${user?.id ?? ipAddress}` }]);
+    if (refusal) return refusal;
+
     const at = services.clock.now();
     const crash = {
       ...input,

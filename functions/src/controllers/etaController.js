@@ -27,7 +27,7 @@ const findLatestPing = async (database, ticketId, technicianId) => {
 };
 
 /** Writes an ETA from the caller's latest ping on their `en_route` ticket. `version` does not change. */
-const requestEta = {
+export const requestEta = {
   roles: ['technician'],
   schema: z.object({ ticketId: idSchema }),
   handle: async ({ input, member }, services) => {
@@ -47,5 +47,3 @@ const requestEta = {
     });
   },
 };
-
-export const etaControllers = { requestEta };

@@ -1,6 +1,6 @@
 import { applyCommands } from './commandController.js';
 import { recordCrash } from './crashController.js';
-import { etaControllers } from './etaController.js';
+import { requestEta } from './etaController.js';
 import { importControllers } from './importController.js';
 import { acceptInvite, createOrganization } from './onboardingController.js';
 import { periodReportControllers } from './periodReportController.js';
@@ -14,7 +14,7 @@ export const CONTROLLERS = {
   recordCrash,
   requestCode,
   verifyCode,
-  ...etaControllers,
+  requestEta,
   ...importControllers,
   ...periodReportControllers,
 };

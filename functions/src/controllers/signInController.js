@@ -3,18 +3,33 @@ import {
   DAY_MS,
   HOUR_MS,
   MINUTE_MS,
-  refuse,
   requestCodeSchema,
   verifyCodeSchema,
 } from '@mendward/domain';
-import { consumeRateLimit } from '../services/rateLimitService.js';
+import { consumeRateLimits } from '../services/rateLimitService.js';
 import { issueCode, redeemCode } from '../services/signInCodeService.js';
 
-const ADDRESS_LIMIT = { maxCount: 5, windowMs: 15 * MINUTE_MS };
-// With 5 tries for each code, this allows 100 guesses a day at one address.
-const DAILY_ADDRESS_LIMIT = { maxCount: 20, windowMs: DAY_MS };
-// A whole hospital can share one public IP address.
-const NETWORK_LIMIT = { maxCount: 300, windowMs: HOUR_MS };
+const DAILY_LIMIT_MESSAGE = 'Too many codes were requested today. Try again tomorrow.';
+
+const getCodeLimits = (email, ipAddress) => [
+  // A whole hospital can share one public IP address.
+  {
+    key: `code-network:${ipAddress}`,
+    maxCount: 300,
+    windowMs: HOUR_MS,
+    message: 'Too many codes were requested from this network. Try again in an hour.',
+  },
+  // Below the next limit, so that a stranger on one network cannot lock the address out for the day.
+  { key: `code-network-day:${ipAddress}:${email}`, maxCount: 20, windowMs: DAY_MS, message: DAILY_LIMIT_MESSAGE },
+  // With 5 tries for each code, this allows 150 guesses a day at one address.
+  { key: `code-address-day:${email}`, maxCount: 30, windowMs: DAY_MS, message: DAILY_LIMIT_MESSAGE },
+  {
+    key: `code-address:${email}`,
+    maxCount: 5,
+    windowMs: 15 * MINUTE_MS,
+    message: 'Too many codes were requested. Try again in 15 minutes.',
+  },
+];
 
 const findOrCreateUser = async (auth, email) => {
   const {
@@ -31,16 +46,8 @@ export const requestCode = {
   isPublic: true,
   schema: requestCodeSchema,
   handle: async ({ input: { email }, ipAddress }, services) => {
-    if (!(await consumeRateLimit(services, `code-network:${ipAddress}`, NETWORK_LIMIT))) {
-      return refuse('rate_limited', 'Too many codes were requested from this network. Try again in an hour.');
-    }
-    if (!(await consumeRateLimit(services, `code-address:${email}`, ADDRESS_LIMIT))) {
-      return refuse('rate_limited', 'Too many codes were requested. Try again in 15 minutes.');
-    }
-
-    if (!(await consumeRateLimit(services, `code-address-day:${email}`, DAILY_ADDRESS_LIMIT))) {
-      return refuse('rate_limited', 'Too many codes were requested today. Try again tomorrow.');
-    }
+    const refusal = await consumeRateLimits(services, getCodeLimits(email, ipAddress));
+    if (refusal) return refusal;
 
     const code = await issueCode(services, email);
     await services.mailer.send({

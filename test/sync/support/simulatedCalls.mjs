@@ -7,9 +7,12 @@ export const CALL_FAULTS = [
   'repeatRequest',
   'delayRequest',
   'delayReply',
+  'refuseAsRateLimited',
   'disconnectAfterReply',
   'disconnectAfterSnapshot',
 ];
+
+const RATE_LIMITED = { refusal: { code: 'rate_limited', message: 'Try again in a minute.' } };
 
 const createCallError = (code) => Object.assign(new Error(`The call failed: code=${code}`), { code });
 const cloneJson = (value) => JSON.parse(JSON.stringify(value));
@@ -43,7 +46,7 @@ export const createSimulatedCaller =
       };
 
       const deliverRequest = async () => {
-        const reply = await server.handleCall(request);
+        const reply = fault === 'refuseAsRateLimited' ? RATE_LIMITED : await server.handleCall(request);
         if (fault === 'dropReply') return;
         const latencyMs = { disconnectAfterReply: 0, disconnectAfterSnapshot: 1000 }[fault];
         setTimeout(() => deliverReply(reply), latencyMs ?? getLatencyMs(fault === 'delayReply'));
