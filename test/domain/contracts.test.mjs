@@ -7,6 +7,7 @@ import {
   getRoundDates,
   isContractEndingSoon,
   saveContract,
+  setMachineRetired,
 } from '@mendward/domain';
 import { createTestCompany } from '../support/testCompany.mjs';
 
@@ -82,6 +83,14 @@ describe('planning', () => {
     const contract = await addContract();
     await send(manager, deleteMachine, machine);
     assert.deepEqual(await getContractVisits(contract), []);
+  });
+
+  test('a machine that returns to service is due again', async () => {
+    const { send, addContract, getContractVisits, manager, machine } = await createTestCompany();
+    const contract = await addContract({ visitsPerYear: 2 });
+    await send(manager, setMachineRetired, { id: machine.id, isRetired: true });
+    await send(manager, setMachineRetired, { id: machine.id, isRetired: false });
+    assert.deepEqual(listRoundDates(await getContractVisits(contract)), ['2027-04-01', '2027-10-01']);
   });
 
   test('a contract cannot cover another hospital’s machine', async () => {

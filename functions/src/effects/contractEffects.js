@@ -11,6 +11,7 @@ import {
 } from '@mendward/domain';
 import { findAssignedTechnicians, notifyMembers } from '../services/notificationService.js';
 import { getZonedTime } from '../services/timeZoneService.js';
+import { findHospitalContracts } from './coverageEffects.js';
 
 const VISIT_START_HOUR = 9;
 
@@ -91,4 +92,15 @@ const planVisits = async ({ after: contract }, context) => {
   );
 };
 
-export const contractEffects = [{ collection: 'contracts', run: planVisits }];
+const planReinstatedMachine = async ({ before, after: machine }, context) => {
+  if (before?.status !== 'retired' || checkMachineInService(machine)) return;
+
+  for (const contract of await findHospitalContracts(context.store, machine)) {
+    if (contract.machineIds.includes(machine.id)) await planVisits({ after: contract }, context);
+  }
+};
+
+export const contractEffects = [
+  { collection: 'contracts', run: planVisits },
+  { collection: 'machines', run: planReinstatedMachine },
+];
