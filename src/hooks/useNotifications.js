@@ -1,8 +1,12 @@
-import { markNotificationsRead } from '@mendward/domain';
+import { getNotificationsQuery, markNotificationsRead, NOTIFICATION_LIMIT } from '@mendward/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'zustand';
+import { usePagedQuery } from './usePagedQuery';
 import { useRows } from './useRows';
-import { useSendCommand, useSession } from './useSession';
+import { useMember, useSendCommand, useSession } from './useSession';
+
+// Firestore orders equal values by document id, in the direction of the query.
+const compareNewestFirst = (first, second) => second.at - first.at || (first.id < second.id ? 1 : -1);
 
 /** Returns the member's latest notifications as a source, with the actions on them. */
 export const useNotifications = () => {
@@ -13,7 +17,7 @@ export const useNotifications = () => {
 
   return {
     ...source,
-    rows: [...source.rows].sort((first, second) => second.at - first.at),
+    rows: [...source.rows].sort(compareNewestFirst),
     unreadCount: unreadIds.length,
     markAllRead: () => send(markNotificationsRead, { notificationIds: unreadIds }),
     openNotification: async ({ id, read, ticketId, visitId }) => {
@@ -22,6 +26,17 @@ export const useNotifications = () => {
       if (!read) await send(markNotificationsRead, { notificationIds: [id] });
     },
   };
+};
+
+/** Like `useNotifications`, followed by the older ones a page at a time. Those count as read. */
+export const useNotificationHistory = () => {
+  const latest = useNotifications();
+  const oldestLiveRow = latest.rows[NOTIFICATION_LIMIT - 1];
+  const after = oldestLiveRow && { id: oldestLiveRow.id, at: oldestLiveRow.at };
+  const older = usePagedQuery({ ...getNotificationsQuery(useMember()), after }, { isEnabled: Boolean(after) });
+  const olderRows = older.rows.map((notification) => ({ ...notification, read: true }));
+
+  return { ...latest, rows: [...latest.rows, ...olderRows], loadMore: older.loadMore };
 };
 
 /** Returns the notification that has just arrived, if any. */

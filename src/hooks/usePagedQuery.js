@@ -19,7 +19,7 @@ export const usePagedQuery = (query, { revision, isEnabled = true } = {}) => {
     {
       queryKey: ['pages', query],
       queryFn: ({ pageParam }) => api.fetchRows({ ...query, limit: PAGE_SIZE, after: pageParam }),
-      initialPageParam: null,
+      initialPageParam: query.after ?? null,
       getNextPageParam: (page) => (page.length === PAGE_SIZE ? page.at(-1) : null),
       enabled: canFetch,
     },

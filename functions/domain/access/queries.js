@@ -56,6 +56,13 @@ export const getServiceHistoryQuery = (member, machineId) => ({
   orderBy: ['submittedAt', 'desc'],
 });
 
+/** Returns the query for the member's notifications, newest first. */
+export const getNotificationsQuery = (member) => ({
+  collection: 'notifications',
+  where: [...getScopeFilters(member), ['userId', '==', member.id]],
+  orderBy: ['at', 'desc'],
+});
+
 /** Returns the query for the tickets that match `filters`, newest first. */
 export const getTicketHistoryQuery = (member, filters) => {
   // Firestore orders by the field of a range filter first.

@@ -1,5 +1,5 @@
 import { UNFINISHED_STATUSES } from '../tickets/status.js';
-import { getScopeFilters } from './queries.js';
+import { getNotificationsQuery, getScopeFilters } from './queries.js';
 import { ANY_REGION } from './regions.js';
 
 export const NOTIFICATION_LIMIT = 30;
@@ -44,10 +44,7 @@ const getCommonQueries = (member) => [
     orderBy: ['updatedAt', 'desc'],
     limit: RECEIPT_LIMIT,
   },
-  createQuery(member, 'notifications', [['userId', '==', member.id]], {
-    orderBy: ['at', 'desc'],
-    limit: NOTIFICATION_LIMIT,
-  }),
+  { ...getNotificationsQuery(member), limit: NOTIFICATION_LIMIT },
   {
     collection: 'attachments',
     where: [

@@ -1,12 +1,12 @@
 import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { Button, LiveList, Page, RowCard } from '../../components/common';
-import { useNotifications } from '../../hooks/useNotifications';
+import { useNotificationHistory } from '../../hooks/useNotifications';
 import { useNow } from '../../hooks/useNow';
 import { formatAge } from '../../utils/format';
 
 export const NotificationsScreen = () => {
-  const notifications = useNotifications();
+  const notifications = useNotificationHistory();
   const now = useNow();
   const footer = notifications.unreadCount > 0 && (
     <Button variant="secondary" icon={CheckCheck} label="Mark all read" onPress={notifications.markAllRead} />
