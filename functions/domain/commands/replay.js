@@ -15,8 +15,9 @@ const previewCommand = (command, actor, getRow) => {
 /**
  * Previews `commands`, in order, over the rows that `getSavedRow(collection, id)` returns. A command that is
  * refused or throws, or whose rows are not on the device, is skipped.
- * @returns {Object<string, Map<string, object>>} The changed rows by collection and id. Each has `isPending`, and
- *   `isLocalOnly` if it is an insert that the server has not confirmed.
+ * @param {object[]} commands One that the server has already applied has `isAcknowledged`.
+ * @returns {Object<string, Map<string, object>>} The changed rows by collection and id. Each has `isPending` while a
+ *   command that changes it is unacknowledged, and `isLocalOnly` if it is an insert whose server row has not arrived.
  */
 export const replayCommands = (commands, actor, getSavedRow) => {
   const preview = {};
@@ -25,7 +26,8 @@ export const replayCommands = (commands, actor, getSavedRow) => {
   for (const command of commands) {
     for (const { collection, row, isInsert } of previewCommand(command, actor, getRow)) {
       preview[collection] ??= new Map();
-      preview[collection].set(row.id, { ...row, isPending: true, isLocalOnly: isInsert || Boolean(row.isLocalOnly) });
+      const isPending = !command.isAcknowledged || Boolean(row.isPending);
+      preview[collection].set(row.id, { ...row, isPending, isLocalOnly: isInsert || Boolean(row.isLocalOnly) });
     }
   }
   return preview;

@@ -45,7 +45,7 @@ export const startSync = async (member, { api, storage, reportError }) => {
 
   const updateView = () => {
     if (isStopped) return;
-    const commands = partitionOutbox().waiting.map((entry) => entry.command);
+    const commands = partitionOutbox().waiting.map((entry) => ({ ...entry.command, isAcknowledged: !isUnsent(entry) }));
     viewStore.setState({ preview: replayCommands(commands, member, getSavedRow) });
     updateDetailSubscriptions(getRows('tickets'), outbox.getEntries());
   };
