@@ -17,10 +17,13 @@ import { ContractsScreen } from '../screens/manager/ContractsScreen';
 import { DashboardScreen } from '../screens/manager/DashboardScreen';
 import { DispatchScreen } from '../screens/manager/DispatchScreen';
 import { EquipmentScreen } from '../screens/manager/EquipmentScreen';
+import { GuideEditorScreen } from '../screens/manager/GuideEditorScreen';
 import { HospitalFormScreen } from '../screens/manager/HospitalFormScreen';
 import { HospitalScreen } from '../screens/manager/HospitalScreen';
 import { HospitalsScreen } from '../screens/manager/HospitalsScreen';
+import { ImportScreen } from '../screens/manager/ImportScreen';
 import { InviteScreen } from '../screens/manager/InviteScreen';
+import { LabelsScreen } from '../screens/manager/LabelsScreen';
 import { MachineFormScreen } from '../screens/manager/MachineFormScreen';
 import { ManagerTicketScreen } from '../screens/manager/ManagerTicketScreen';
 import { MemberFormScreen } from '../screens/manager/MemberFormScreen';
@@ -32,16 +35,10 @@ import { MoreScreen } from '../screens/manager/MoreScreen';
 import { MoveMachineScreen } from '../screens/manager/MoveMachineScreen';
 import { TeamScreen } from '../screens/manager/TeamScreen';
 import { WeekScreen } from '../screens/manager/WeekScreen';
-import { MachineScreen } from '../screens/shared/MachineScreen';
-import { NewTicketScreen } from '../screens/shared/NewTicketScreen';
-import { MANAGER_GUIDE_SCREENS } from './guideRoutes';
-import { IMPORT_SCREENS } from './importRoutes';
-import { MANAGER_LABEL_SCREENS } from './labelRoutes';
-import { REPORT_TABS } from './reportRoutes';
-import { PROFILE_TAB, SHARED_SCREENS } from './sharedRoutes';
+import { MACHINE_SCREENS, PROFILE_TAB, REPORTS_TAB, SHARED_SCREENS } from './sharedRoutes';
 
 const RAIL_ONLY_TABS = [
-  ...REPORT_TABS,
+  REPORTS_TAB,
   { name: 'Hospitals', path: 'hospitals', label: 'Hospitals', icon: Hospital, component: HospitalsScreen },
   { name: 'Equipment', path: 'equipment', label: 'Equipment', icon: Stethoscope, component: EquipmentScreen },
   { name: 'Team', path: 'team', label: 'Team', icon: Users, component: TeamScreen },
@@ -64,12 +61,10 @@ export const MANAGER_ROUTES = {
   ],
   screens: [
     { name: 'Ticket', path: 'ticket/:id', component: ManagerTicketScreen },
-    { name: 'NewTicket', path: 'new-ticket', component: NewTicketScreen },
     { name: 'Attention', path: 'attention', component: AttentionScreen },
     { name: 'Hospital', path: 'hospital/:id', component: HospitalScreen },
     { name: 'HospitalMachines', path: 'hospital/:hospitalId/machines', component: EquipmentScreen },
     { name: 'HospitalForm', path: 'hospital-form', component: HospitalFormScreen },
-    { name: 'Machine', path: 'machine/:id', component: MachineScreen },
     { name: 'MachineForm', path: 'machine-form', component: MachineFormScreen },
     { name: 'MoveMachine', path: 'machine/:id/move', component: MoveMachineScreen },
     { name: 'Models', path: 'models', component: ModelsScreen },
@@ -80,9 +75,10 @@ export const MANAGER_ROUTES = {
     { name: 'Member', path: 'member/:id', component: MemberScreen },
     { name: 'MemberForm', path: 'member/:id/edit', component: MemberFormScreen },
     { name: 'Invite', path: 'invite', component: InviteScreen },
-    ...IMPORT_SCREENS,
-    ...MANAGER_GUIDE_SCREENS,
-    ...MANAGER_LABEL_SCREENS,
+    { name: 'Import', path: 'import/:kind', component: ImportScreen },
+    { name: 'GuideEditor', path: 'guide/:id', component: GuideEditorScreen },
+    { name: 'Labels', path: 'labels', component: LabelsScreen },
+    ...MACHINE_SCREENS,
     ...SHARED_SCREENS,
   ],
 };
