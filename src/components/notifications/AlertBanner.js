@@ -33,7 +33,7 @@ export const AlertBanner = () => {
         <Card tone="primary" style={styles.banner}>
           <AppIcon icon={Bell} tone="primary" />
           <Touchable onPress={openAlert} style={styles.text}>
-            <AppText variant="heading" numberOfLines={1}>
+            <AppText variant="heading" numberOfLines={2}>
               {notification.title}
             </AppText>
             <AppText variant="detail" tone="textSecondary" numberOfLines={1}>
