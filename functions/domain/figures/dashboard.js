@@ -28,20 +28,23 @@ const countDistinct = (rows, field) => new Set(rows.map((row) => row[field])).si
 const getMeanResolutionHours = ({ closed, closedResolutionMs }) =>
   closed === 0 ? null : closedResolutionMs / closed / HOUR_MS;
 
-const addCounts = (total = EMPTY_COUNTS, counts) =>
-  Object.fromEntries(Object.entries(total).map(([name, count]) => [name, count + (counts[name] ?? 0)]));
+// Mutates `total`, because a large company has thousands of daily counts and this runs on every render.
+const addCounts = (total = { ...EMPTY_COUNTS }, counts) => {
+  for (const name of Object.keys(counts)) total[name] += counts[name];
+  return total;
+};
 
 /** Computes the dashboard from the daily `figures` rows and the live tickets. A mean of no tickets is null. */
 export const computeDashboard = ({ figures, tickets }, { now, today }) => {
   const openTickets = tickets.filter(isUnfinished);
   const overdueCount = openTickets.filter((ticket) => isOverdue(ticket, now)).length;
 
-  let totals = EMPTY_COUNTS;
+  const totals = { ...EMPTY_COUNTS };
   const countsByDate = {};
   const countsByHospital = {};
   for (const { date, hospitals } of figures) {
     for (const [hospitalId, counts] of Object.entries(hospitals)) {
-      totals = addCounts(totals, counts);
+      addCounts(totals, counts);
       countsByDate[date] = addCounts(countsByDate[date], counts);
       countsByHospital[hospitalId] = addCounts(countsByHospital[hospitalId], counts);
     }
