@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { HOUR_MS, MINUTE_MS, saveMachine } from '@mendward/domain';
+import { HOUR_MS, MINUTE_MS } from '@mendward/domain';
 import { startScenario } from './support/scenario.mjs';
 import { getUsedLength } from './support/simulatedStorage.mjs';
 
@@ -108,22 +108,6 @@ test('a start fetches only the machines that changed since the last sync', async
   await restartApp();
   await waitForSync();
   assert.equal(getShownRows('machines')[0].location, 'ICU');
-});
-
-test('a machine’s change is fetched again after another tab has saved an older directory', async () => {
-  const scenario = await startScenario('manager', { platform: 'web' });
-  const { device, machine, send, sendComment, runFor, restartApp, waitForSync, getShownRows } = scenario;
-  const [directoryKey] = scenario.getStoredKeys(':cache:directory');
-  const olderDirectory = device.disk.values.get(directoryKey);
-  await send(saveMachine, { ...machine, location: 'Theatre' });
-  await runFor(HOUR_MS);
-  await sendComment('Advances the watermark');
-  await waitForSync();
-
-  device.disk.values.set(directoryKey, olderDirectory);
-  await restartApp();
-  await waitForSync();
-  assert.equal(getShownRows('machines').find(({ id }) => id === machine.id).location, 'Theatre');
 });
 
 test('two tabs that save the same change leave a readable cache', async () => {

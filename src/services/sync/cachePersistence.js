@@ -7,13 +7,12 @@ import { shallow } from 'zustand/shallow';
 import { getUserKey } from '../../config/storageKeys';
 import { createChunkedStorage } from '../../store/chunkedStorage';
 import { keepFirstPage } from './cacheEviction';
+import { applyDirectoryChanges, findDirectoryChanges } from './directoryChanges';
 
 const CACHE_KEY_PATTERN = new RegExp(`^${getUserKey('[^:]+', 'cache:')}`);
 
-// The directory (hospitals, machines) is large and rarely changes, so it is saved apart from the rest.
-// It is saved first, because the receipts and watermarks in `work` describe it.
-const PARTITION_NAMES = ['directory', 'work'];
-const getPartitionName = ({ queryKey }) => (queryKey[1]?.isIncremental ? 'directory' : 'work');
+const isDirectoryQuery = ({ queryKey }) => Boolean(queryKey[1]?.isIncremental);
+const getData = (queries) => queries.map((query) => query.state.data);
 const shouldDehydrateQuery = ({ state, meta }) => state.data !== undefined && !meta?.isTransient;
 
 const writeClient = async (options, persistedClient) => {
@@ -38,50 +37,80 @@ export const eraseOtherCaches = async (storage, keptUserId) => {
   await Promise.all(keys.map((key) => storage.removeItem(key)));
 };
 
-/** Saves and restores one member's query cache. A cache saved under different access is discarded. */
+/**
+ * Saves and restores one member's query cache. A cache saved under different access is discarded. The directory
+ * (hospitals, machines) is large, so it is saved apart from the rest, and most saves write only its changed rows.
+ */
 export const createCachePersistence = ({ member, queryClient, storage }) => {
   const buster = getAccessKey(member);
   const chunkedStorage = createChunkedStorage(storage);
-  const savedDataByPartition = new Map();
+  const [directoryKey, changesKey, workKey] = ['directory', 'directoryChanges', 'work'].map((name) =>
+    getUserKey(member.id, `cache:${name}`),
+  );
   const runExclusive = pLimit(1);
+  const savedDataByKey = new Map();
+  let baseQueries = [];
 
-  const getPersisterOptions = (name) => ({ storage: chunkedStorage, key: getUserKey(member.id, `cache:${name}`) });
-  const persisters = PARTITION_NAMES.map((name) => createAsyncStoragePersister(getPersisterOptions(name)));
-
-  const dehydratePartitions = () => {
-    const allQueries = dehydrate(queryClient, { shouldDehydrateQuery }).queries;
-    return PARTITION_NAMES.map((name) => {
-      const queries = allQueries.filter((query) => getPartitionName(query) === name);
-      return { name, queries, data: queries.map((query) => query.state.data) };
-    });
+  const readQueries = (key) => {
+    const persister = createAsyncStoragePersister({ storage: chunkedStorage, key });
+    return persistQueryClientRestore({ queryClient, persister, buster, maxAge: Infinity });
   };
 
-  const savePartition = async ({ name, queries, data }) => {
-    if (shallow(data, savedDataByPartition.get(name))) return;
+  const writeQueries = (key, queries) => {
     const clientState = { queries: queries.map(keepFirstPage), mutations: [] };
-    await writeClient(getPersisterOptions(name), { buster, timestamp: Date.now(), clientState });
-    savedDataByPartition.set(name, data);
+    return writeClient({ storage: chunkedStorage, key }, { buster, timestamp: Date.now(), clientState });
+  };
+
+  const dehydrateQueries = () => {
+    const { queries } = dehydrate(queryClient, { shouldDehydrateQuery });
+    return { directory: queries.filter(isDirectoryQuery), work: queries.filter((query) => !isDirectoryQuery(query)) };
+  };
+
+  const restoreDirectory = async () => {
+    await readQueries(directoryKey);
+    baseQueries = dehydrateQueries().directory;
+    const stored = JSON.parse(await chunkedStorage.getItem(changesKey));
+    if (stored?.buster === buster) applyDirectoryChanges(queryClient, stored.changes);
+  };
+
+  const writeDirectory = async (key, queries) => {
+    const changes = findDirectoryChanges(queries, baseQueries);
+    if (changes) {
+      await chunkedStorage.setItem(changesKey, JSON.stringify({ buster, changes }));
+      return;
+    }
+    await writeQueries(key, queries);
+    baseQueries = queries;
+    await chunkedStorage.removeItem(changesKey);
+  };
+
+  const saveIfChanged = async (key, queries, write) => {
+    if (shallow(getData(queries), savedDataByKey.get(key))) return;
+    await write(key, queries);
+    savedDataByKey.set(key, getData(queries));
   };
 
   return {
-    /** A partition that cannot be read is discarded and fetched again. */
+    /** A value that cannot be read is left out, and its rows are fetched again. */
     restore: async () => {
-      await Promise.allSettled(
-        persisters.map((persister) => persistQueryClientRestore({ queryClient, persister, buster, maxAge: Infinity })),
-      );
-      dehydratePartitions().forEach(({ name, data }) => savedDataByPartition.set(name, data));
+      await Promise.allSettled([restoreDirectory(), readQueries(workKey)]);
+      const { directory, work } = dehydrateQueries();
+      savedDataByKey.set(directoryKey, getData(directory)).set(workKey, getData(work));
     },
     /** Saves the cache as it is at the time of the call. Rejects if the write fails. */
     save: () => {
-      const partitions = dehydratePartitions();
+      const { directory, work } = dehydrateQueries();
       return runExclusive(async () => {
-        for (const partition of partitions) await savePartition(partition);
+        // The directory goes first, because the receipts and watermarks in `work` describe it.
+        await saveIfChanged(directoryKey, directory, writeDirectory);
+        await saveIfChanged(workKey, work, writeQueries);
       });
     },
     erase: () =>
       runExclusive(async () => {
-        savedDataByPartition.clear();
-        for (const persister of persisters) await persister.removeClient();
+        savedDataByKey.clear();
+        baseQueries = [];
+        for (const key of [directoryKey, changesKey, workKey]) await chunkedStorage.removeItem(key);
       }),
   };
 };
