@@ -7,7 +7,13 @@ import { AppIcon, AppText, ErrorText } from './AppText';
 import { Stack } from './Layout';
 import { Touchable } from './Touchable';
 
-const LABEL_TONES = { primary: 'onPrimary', secondary: 'text', danger: 'danger', link: 'primary' };
+const LABEL_TONES = {
+  primary: 'onPrimary',
+  destructive: 'onPrimary',
+  secondary: 'text',
+  danger: 'danger',
+  link: 'primary',
+};
 
 /** `onPress` may be async: the button ignores further taps until it settles, and shows its failure. */
 export const Button = ({ label, icon, variant = 'primary', onPress, isFlexible, ...touchableProps }) => {
@@ -57,6 +63,7 @@ const createStyles = ({ colors }) =>
       borderRadius: RADIUS.control,
     },
     primary: { backgroundColor: colors.primary },
+    destructive: { backgroundColor: colors.danger },
     secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
     danger: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
     link: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: SPACE.sm },

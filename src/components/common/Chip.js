@@ -1,9 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
+import { useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useStyles } from '../../hooks/useTheme';
 import { RADIUS, SPACE } from '../../theme/tokens';
 import { AppIcon, AppText } from './AppText';
 import { Touchable } from './Touchable';
+
+const SELECTED_CHIP_OFFSET = 120;
 
 export const Chip = ({ label, icon, isSelected = false, role = 'radio', ...touchableProps }) => {
   const styles = useStyles(createStyles);
@@ -39,19 +42,27 @@ export const ChipScroller = (scrollViewProps) => {
   );
 };
 
-/** One choice among `options`, each `{ value, label }`. */
-export const FilterChips = ({ label = 'Filter', options, value, onChange }) => (
-  <ChipScroller role="radiogroup" aria-label={label}>
-    {options.map((option) => (
-      <Chip
-        key={option.value}
-        label={option.label}
-        isSelected={option.value === value}
-        onPress={() => onChange(option.value)}
-      />
-    ))}
-  </ChipScroller>
-);
+/** One choice among `options`, each `{ value, label }`. The selected chip scrolls into view. */
+export const FilterChips = ({ label = 'Filter', options, value, onChange }) => {
+  const scrollRef = useRef(null);
+  // Selection adds a check mark, so it always causes a layout event.
+  const handleLayout = (option, { x }) =>
+    option.value === value && scrollRef.current?.scrollTo({ x: Math.max(0, x - SELECTED_CHIP_OFFSET) });
+
+  return (
+    <ChipScroller ref={scrollRef} role="radiogroup" aria-label={label}>
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+          onLayout={({ nativeEvent }) => handleLayout(option, nativeEvent.layout)}
+        />
+      ))}
+    </ChipScroller>
+  );
+};
 
 const createStyles = ({ colors }) =>
   StyleSheet.create({

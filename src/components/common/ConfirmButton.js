@@ -4,7 +4,15 @@ import { Sheet } from './Sheet';
 import { SheetButton } from './SheetButton';
 
 /** A button that asks in a sheet before it calls `onConfirm`. With `blocker`, a refusal, it explains that instead. */
-export const ConfirmButton = ({ title, message, confirmLabel, onConfirm, blocker, ...buttonProps }) => {
+export const ConfirmButton = ({
+  title,
+  message,
+  confirmLabel,
+  confirmVariant = 'destructive',
+  onConfirm,
+  blocker,
+  ...buttonProps
+}) => {
   const renderSheet = (onClose) => {
     const confirm = async () => {
       await onConfirm();
@@ -13,7 +21,7 @@ export const ConfirmButton = ({ title, message, confirmLabel, onConfirm, blocker
     return (
       <Sheet title={title} onClose={onClose}>
         <AppText tone="textSecondary">{blocker ? blocker.refusal.message : message}</AppText>
-        {!blocker && <Button label={confirmLabel} onPress={confirm} />}
+        {!blocker && <Button variant={confirmVariant} label={confirmLabel} onPress={confirm} />}
       </Sheet>
     );
   };

@@ -29,7 +29,7 @@ const createStyles = ({ colors }) =>
       paddingVertical: 12,
       borderRadius: RADIUS.control,
       borderWidth: 1,
-      borderColor: colors.border,
+      borderColor: colors.fieldBorder,
       backgroundColor: colors.surface,
     },
     invalid: { borderColor: colors.danger },

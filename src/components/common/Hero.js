@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
 import { ThemeOverrideContext, useStyles } from '../../hooks/useTheme';
 import { FIXED_COLORS } from '../../theme/themes';
-import { RADIUS, SPACE } from '../../theme/tokens';
+import { RADIUS, SPACE, TYPOGRAPHY } from '../../theme/tokens';
 import { AppIcon, AppText } from './AppText';
 import { Row } from './Layout';
 import { Touchable } from './Touchable';
@@ -19,7 +19,7 @@ export const Hero = ({ eyebrow, value, label, onPress, chips }) => {
         style={styles.hero}
       >
         <Touchable onPress={onPress} aria-label={`${value} ${label}`}>
-          <AppText variant="badge" tone="primary" style={styles.eyebrow}>
+          <AppText variant="badge" tone="primary" numberOfLines={1} style={styles.eyebrow}>
             {eyebrow}
           </AppText>
           <Row style={styles.figure}>
@@ -53,7 +53,7 @@ const createStyles = ({ colors, isDark }) =>
       borderWidth: isDark ? 1 : 0,
       borderColor: colors.border,
     },
-    eyebrow: { textTransform: 'uppercase', letterSpacing: 1 },
+    eyebrow: { minHeight: TYPOGRAPHY.badge.lineHeight, textTransform: 'uppercase', letterSpacing: 1 },
     figure: { alignItems: 'baseline' },
     value: { flexShrink: 0 },
     chip: {

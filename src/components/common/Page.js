@@ -1,35 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useBottomInset, useScreenFrame } from '../../hooks/useScreenFrame';
-import { useStyles } from '../../hooks/useTheme';
+import { useBottomInset } from '../../hooks/useScreenFrame';
+import { useIsWide, useStyles } from '../../hooks/useTheme';
 import { CONTENT_MAX_WIDTH, SPACE } from '../../theme/tokens';
 import { SyncBanner } from '../sync/SyncBanner';
-import { AppText } from './AppText';
-import { IconButton } from './IconButton';
-import { Row, Stack } from './Layout';
-
-const PageHeader = ({ title, eyebrow, actions }) => {
-  const navigation = useNavigation();
-  const { isTopLevel } = useScreenFrame();
-  return (
-    <Row gap="md">
-      {!isTopLevel && <IconButton icon={ArrowLeft} label="Back" onPress={() => navigation.goBack()} />}
-      <Stack gap="none" isFlexible>
-        {Boolean(eyebrow) && (
-          <AppText variant="detail" tone="textSecondary" numberOfLines={1}>
-            {eyebrow}
-          </AppText>
-        )}
-        <AppText variant={isTopLevel ? 'display' : 'title'} role="heading" aria-level={1} numberOfLines={2}>
-          {title}
-        </AppText>
-      </Stack>
-      {actions && <Row>{actions}</Row>}
-    </Row>
-  );
-};
+import { Stack } from './Layout';
+import { PageHeader } from './PageHeader';
 
 /**
  * The frame of every signed-in screen. `toolbar` stays under the header, and `footer` at the bottom. The children
@@ -40,6 +16,7 @@ export const Page = ({ toolbar, footer, isList, isWide, children, ...headerProps
   const insets = useSafeAreaInsets();
   const bottomPadding = { paddingBottom: useBottomInset() + SPACE.md };
   const column = [styles.column, isWide && styles.wideColumn];
+  const hasNarrowFooter = useIsWide() && isWide;
 
   return (
     <KeyboardAvoidingView
@@ -64,9 +41,11 @@ export const Page = ({ toolbar, footer, isList, isWide, children, ...headerProps
       )}
       {footer && (
         <View style={styles.footer}>
-          <Stack gap="sm" style={[column, styles.footerContent, bottomPadding]}>
-            {footer}
-          </Stack>
+          <View style={[column, styles.footerContent, bottomPadding]}>
+            <Stack gap="sm" style={hasNarrowFooter && styles.narrowFooter}>
+              {footer}
+            </Stack>
+          </View>
         </View>
       )}
     </KeyboardAvoidingView>
@@ -82,5 +61,6 @@ const createStyles = ({ colors }) =>
     list: { flex: 1 },
     content: { gap: SPACE.lg, padding: SPACE.md, paddingTop: SPACE.sm },
     footer: { borderTopWidth: 1, borderTopColor: colors.border },
+    narrowFooter: { width: 480, alignSelf: 'flex-end' },
     footerContent: { padding: SPACE.md },
   });

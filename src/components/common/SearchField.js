@@ -11,6 +11,7 @@ import { Touchable } from './Touchable';
 
 export const SearchField = ({ label, value, onChange }) => {
   const controlStyles = useControlStyles();
+  const { colors } = useTheme();
   const Input = useBottomSheetInternal(true) ? SheetTextInput : TextInput;
   return (
     <View style={styles.container}>
@@ -18,13 +19,19 @@ export const SearchField = ({ label, value, onChange }) => {
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={useTheme().colors.textQuiet}
+        placeholderTextColor={colors.textQuiet}
         value={value}
         onChangeText={onChange}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={[controlStyles.box, controlStyles.text, styles.input, value !== '' && styles.clearable]}
+        style={[
+          controlStyles.box,
+          controlStyles.text,
+          styles.input,
+          { borderColor: colors.border },
+          value !== '' && styles.clearable,
+        ]}
       />
       <View style={styles.icon}>
         <AppIcon icon={Search} tone="textQuiet" />

@@ -4,10 +4,12 @@ import {
   BottomSheetScrollView,
   useBottomSheetScrollableCreator,
 } from '@gorhom/bottom-sheet';
+import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { use, useEffect, useRef } from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDismissKey } from '../../hooks/useDismissKey';
 import { SessionContext } from '../../hooks/useSession';
 import { useStyles } from '../../hooks/useTheme';
 import { RADIUS, SPACE } from '../../theme/tokens';
@@ -25,16 +27,6 @@ const Backdrop = (backdropProps) => (
 // The library's own background announces itself as a slider.
 const Background = ({ style }) => <View style={[style, useStyles(createStyles).background]} />;
 
-const useHardwareBack = (onClose) =>
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
-
 /**
  * A bottom sheet that is open while it is mounted. With `isList`, its child is a `SheetList`. The content renders
  * outside the navigator, so it cannot call `useNavigation`.
@@ -43,8 +35,11 @@ export const Sheet = ({ title, toolbar, isList, onClose, children }) => {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const sheetRef = useRef(null);
+  // Undefined for a sheet that another sheet opened.
+  const navigation = use(NavigationContext);
 
-  useHardwareBack(onClose);
+  useDismissKey(onClose);
+  useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
   useEffect(() => {
     Keyboard.dismiss();
     sheetRef.current.present();

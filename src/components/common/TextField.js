@@ -1,4 +1,4 @@
-import { StyleSheet, TextInput } from 'react-native';
+import { Platform, StyleSheet, TextInput } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import { FieldFrame, useControlStyles } from './FieldFrame';
 
@@ -36,4 +36,7 @@ export const TextField = ({ label, hint, error, kind = 'text', onChange, ...inpu
   );
 };
 
-const styles = StyleSheet.create({ multiline: { minHeight: 88, textAlignVertical: 'top' } });
+const styles = StyleSheet.create({
+  // A phone's input grows with its text by default.
+  multiline: { minHeight: 88, textAlignVertical: 'top', ...Platform.select({ web: { fieldSizing: 'content' } }) },
+});

@@ -23,6 +23,7 @@ export * from './ListPage';
 export * from './LiveList';
 export * from './Notice';
 export * from './Page';
+export * from './PickerSheet';
 export * from './Pill';
 export * from './ProgressBar';
 export * from './RowCard';

@@ -1,4 +1,5 @@
 import {
+  countsInFigures,
   getCurrentHold,
   HOUR_MS,
   isOverdue,
@@ -34,6 +35,7 @@ export const getTicketPills = (ticket, now) => [
   ticket.isPending && PENDING_PILL,
   !ticket.isLocalOnly && getStatusPill(ticket),
   ticket.decline && isUnfinished(ticket) && { label: 'Handed back', tone: 'warning' },
+  countsInFigures(ticket) && ticket.resolvedAt > ticket.slaDueAt && { label: 'Fixed late', tone: 'warning' },
   ticket.isHarmReported && { label: 'Possible harm', tone: 'danger' },
   ticket.previousTicketId && { label: 'Repeat fault', tone: 'warning' },
   ticket.priority !== 'normal' && { label: PRIORITY_LABELS[ticket.priority], tone: PRIORITY_TONES[ticket.priority] },

@@ -11,7 +11,7 @@ import { useMember } from '../../hooks/useSession';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { useThemePreference } from '../../hooks/useTheme';
 
-const THEME_OPTIONS = toOptions({ system: 'Automatic', light: 'Light', dark: 'Dark', dim: 'Night shift' });
+const THEME_OPTIONS = toOptions({ system: 'Auto', light: 'Light', dark: 'Dark', dim: 'Night shift' });
 
 export const ProfileScreen = ({ navigation }) => {
   const { account } = useServices();
@@ -25,10 +25,10 @@ export const ProfileScreen = ({ navigation }) => {
 
   return (
     <Page title="Profile">
-      <RowCard icon={User} title={member.displayName} detail={ROLE_LABELS[member.role]} gap="md">
+      <RowCard icon={User} title={member.displayName} detail={member.email} gap="md">
         <DetailList
           items={{
-            'E-mail': member.email,
+            Role: ROLE_LABELS[member.role],
             Phone: member.phone,
             Company: organization?.name,
             Hospital: hospital?.name,
@@ -54,6 +54,7 @@ export const ProfileScreen = ({ navigation }) => {
             : 'The company’s data is removed from this device until you sign in again.'
         }
         confirmLabel="Yes, sign out"
+        confirmVariant="primary"
         onConfirm={account.signOut}
       />
       {member.role === 'admin' && <LeaveCompanyButton />}

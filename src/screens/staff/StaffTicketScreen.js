@@ -27,6 +27,7 @@ const ConfirmationButtons = ({ ticket, navigation }) => {
           title="Is it still broken?"
           message="This ticket is closed, and a new one is opened for the same fault."
           confirmLabel="Yes, report it again"
+          confirmVariant="primary"
           onConfirm={reopenTicket}
         />
       )}
