@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 import { usePreferencesStore } from '../store/usePreferencesStore';
 import { THEMES } from '../theme/themes';
-import { WIDE_LAYOUT_MIN_WIDTH } from '../theme/tokens';
+import { DESKTOP_LAYOUT_MIN_WIDTH, WIDE_LAYOUT_MIN_WIDTH } from '../theme/tokens';
 
 const stylesByTheme = new Map(Object.values(THEMES).map((theme) => [theme, new WeakMap()]));
 
@@ -29,3 +29,5 @@ export const useStyles = (createStyles) => {
 };
 
 export const useIsWide = () => useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
+
+export const useIsDesktop = () => useWindowDimensions().width >= DESKTOP_LAYOUT_MIN_WIDTH;

@@ -4,6 +4,7 @@ export const MIN_TARGET_SIZE = 44;
 export const CONTROL_HEIGHT = 52;
 export const TAB_BAR = { height: 65, radius: 20, maxWidth: 500 };
 export const WIDE_LAYOUT_MIN_WIDTH = 900;
+export const DESKTOP_LAYOUT_MIN_WIDTH = 1200;
 export const CONTENT_MAX_WIDTH = { narrow: 760, wide: 1200 };
 
 export const TYPOGRAPHY = {

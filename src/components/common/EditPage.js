@@ -5,7 +5,7 @@ import { DetailPage } from './DetailPage';
 export const EditPage = ({ children, ...detailProps }) => {
   const id = useRoute().params?.id;
   return id ? (
-    <DetailPage id={id} {...detailProps}>
+    <DetailPage id={id} hidesArchived {...detailProps}>
       {children}
     </DetailPage>
   ) : (

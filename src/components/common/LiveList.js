@@ -12,13 +12,21 @@ const SCROLL_ANCHORING = { disabled: true };
 
 const getRowKey = (row) => row.id;
 
-/** The scrolling list of a `Page` with `isList`. `stateProps` are those of `SourceState`. */
-export const LiveList = ({ source, renderRow, header, columnCount = 1, renderScrollComponent, ...stateProps }) => (
+/** The scrolling list of a `Page` with `isList`. `isFlush` removes its padding. `stateProps` go to `SourceState`. */
+export const LiveList = ({
+  source,
+  renderRow,
+  header,
+  columnCount = 1,
+  isFlush,
+  renderScrollComponent,
+  ...stateProps
+}) => (
   <FlashList
     data={source.rows}
     keyExtractor={getRowKey}
     numColumns={columnCount}
-    renderItem={({ item }) => <View style={styles.cell}>{renderRow(item)}</View>}
+    renderItem={({ item }) => <View style={!isFlush && styles.cell}>{renderRow(item)}</View>}
     ListHeaderComponent={
       header ? (
         <Stack gap="lg" style={styles.cell}>
@@ -35,7 +43,10 @@ export const LiveList = ({ source, renderRow, header, columnCount = 1, renderScr
     maintainVisibleContentPosition={SCROLL_ANCHORING}
     renderScrollComponent={renderScrollComponent}
     keyboardShouldPersistTaps="handled"
-    contentContainerStyle={{ paddingHorizontal: SPACE.md - SPACE.xs, paddingBottom: useBottomInset() + SPACE.md }}
+    contentContainerStyle={{
+      paddingHorizontal: isFlush ? 0 : SPACE.md - SPACE.xs,
+      paddingBottom: useBottomInset() + SPACE.md,
+    }}
   />
 );
 

@@ -1,3 +1,5 @@
+export * from './AdaptiveList';
+export * from './AddButton';
 export * from './AppText';
 export * from './Button';
 export * from './Card';
