@@ -2,6 +2,9 @@ import { coversRegion } from '../access/regions.js';
 import { isUnfinished } from '../tickets/status.js';
 import { isActiveTechnician } from './assignTicket.js';
 
+/** True through a technician's last day away. */
+export const isAway = ({ awayUntil }, today) => awayUntil !== null && today <= awayUntil;
+
 const compareCandidates = (first, second) =>
   Number(first.isAway) - Number(second.isAway) ||
   Number(second.isInRegion) - Number(first.isInRegion) ||
@@ -23,7 +26,7 @@ export const rankTechnicians = (work, { members, tickets, today }) => {
     .map((technician) => ({
       id: technician.id,
       technician,
-      isAway: technician.awayUntil !== null && today <= technician.awayUntil,
+      isAway: isAway(technician, today),
       isInRegion: coversRegion(technician, work.region),
       jobCount: jobCounts.get(technician.id) ?? 0,
       didLastService: work.machine?.recentServices[0]?.technicianId === technician.id,
