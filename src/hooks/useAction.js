@@ -1,5 +1,5 @@
-import { useRef, useState } from 'react';
-import { UnreachableError, UserError } from '../utils/errors';
+import { useEffect, useRef, useState } from 'react';
+import { UnreachableError, UserError, ValidationError } from '../utils/errors';
 import { useServices } from './useServices';
 
 const UNEXPECTED_MESSAGE =
@@ -10,6 +10,11 @@ export const useAction = (action) => {
   const { reportError } = useServices();
   const isRunningRef = useRef(false);
   const [{ isRunning, error }, setState] = useState({ isRunning: false, error: null });
+
+  useEffect(() => {
+    if (!(error instanceof ValidationError)) return undefined;
+    return error.subscribeToFix(() => setState((state) => ({ ...state, error: null })));
+  }, [error]);
 
   const run = async (...args) => {
     if (isRunningRef.current) return;

@@ -1,6 +1,7 @@
 import { revalidateLogic, useForm } from '@tanstack/react-form';
 import { useState } from 'react';
-import { UserError } from '../utils/errors';
+import { ValidationError } from '../utils/errors';
+import { scrollToField } from './useFieldScroll';
 
 const pendingTasksByForm = new WeakMap();
 
@@ -21,8 +22,8 @@ const getFieldErrors = (issues) => {
 
 /**
  * A form validated by a domain schema, or by the one that `getSchema(values)` chooses. `toInput` turns the fields'
- * values into the schema's input. `submit` rejects with the first validation message, so that the button shows it
- * even when its field is scrolled out of view.
+ * values into the schema's input. On invalid input, `submit` scrolls to the first invalid field and rejects with its
+ * message, which the button shows.
  */
 export const useSchemaForm = ({
   schema,
@@ -49,11 +50,23 @@ export const useSchemaForm = ({
     listeners: { onChange: ({ formApi }) => onChange?.(formApi.state.values) },
   });
 
+  const subscribeToFix = (message, listener) => {
+    const hasIssue = () => parseValues(form.state.values).error?.issues.some((issue) => issue.message === message);
+    const subscription = form.store.subscribe(() => {
+      if (!hasIssue()) listener();
+    });
+    return () => subscription.unsubscribe();
+  };
+
   const submit = async () => {
     await pendingTasksByForm.get(form);
     await form.handleSubmit();
     const { data, error } = parseValues(form.state.values);
-    if (error) throw new UserError(error.issues[0].message);
+    if (error) {
+      const [{ path, message }] = error.issues;
+      scrollToField(form, getFieldName(path));
+      throw new ValidationError(message, (listener) => subscribeToFix(message, listener));
+    }
     await onSubmit(data, form.state.values);
   };
   return { form, submit };

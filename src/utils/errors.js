@@ -7,3 +7,11 @@ export class UnreachableError extends UserError {
     super('Mendward cannot be reached. Check your signal and try again.', { cause });
   }
 }
+
+/** A form has invalid input. `subscribeToFix(listener)` reports its correction, and returns an unsubscribe function. */
+export class ValidationError extends UserError {
+  constructor(message, subscribeToFix) {
+    super(message);
+    this.subscribeToFix = subscribeToFix;
+  }
+}

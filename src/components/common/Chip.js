@@ -1,9 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import { useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useStyles } from '../../hooks/useTheme';
+import { useIsWide, useStyles } from '../../hooks/useTheme';
 import { RADIUS, SPACE } from '../../theme/tokens';
 import { AppIcon, AppText } from './AppText';
+import { Row } from './Layout';
 import { Touchable } from './Touchable';
 
 const SELECTED_CHIP_OFFSET = 120;
@@ -27,17 +28,19 @@ export const Chip = ({ label, icon, isSelected = false, role = 'radio', ...touch
   );
 };
 
-/** A row of chips that scrolls sideways to the edges of the page. */
-export const ChipScroller = (scrollViewProps) => {
+/** A row of chips that scrolls sideways to the edges of the page. On a wide screen, where a mouse cannot, it wraps. */
+export const ChipScroller = ({ ref, ...viewProps }) => {
   const styles = useStyles(createStyles);
+  if (useIsWide()) return <Row isWrapping {...viewProps} />;
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
       contentContainerStyle={styles.scrollerContent}
-      {...scrollViewProps}
+      {...viewProps}
     />
   );
 };

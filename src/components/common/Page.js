@@ -1,5 +1,7 @@
+import { useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PageScrollContext } from '../../hooks/useFieldScroll';
 import { useBottomInset } from '../../hooks/useScreenFrame';
 import { useIsWide, useStyles } from '../../hooks/useTheme';
 import { CONTENT_MAX_WIDTH, SPACE } from '../../theme/tokens';
@@ -14,6 +16,7 @@ import { PageHeader } from './PageHeader';
 export const Page = ({ toolbar, footer, isList, isWide, children, ...headerProps }) => {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const scrollRef = useRef(null);
   const bottomPadding = { paddingBottom: useBottomInset() + SPACE.md };
   const column = [styles.column, isWide && styles.wideColumn];
   const hasNarrowFooter = useIsWide() && isWide;
@@ -32,11 +35,12 @@ export const Page = ({ toolbar, footer, isList, isWide, children, ...headerProps
         <View style={[column, styles.list]}>{children}</View>
       ) : (
         <ScrollView
+          ref={scrollRef}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[column, styles.content, !footer && bottomPadding]}
         >
-          {children}
+          <PageScrollContext value={scrollRef}>{children}</PageScrollContext>
         </ScrollView>
       )}
       {footer && (
