@@ -1,10 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { addGuide, POWER_QUESTION, RESTART_QUESTION } from '../support/guides.mjs';
-import { createLiveCompany, fillFields, pressControl, renderApp } from './support/renderApp';
-
-const pressButtons = async (...names) => {
-  for (const name of names) await pressControl(name);
-};
+import { createLiveCompany, fillFields, pressButtons, pressControl, renderApp } from './support/renderApp';
 
 const createCompanyWithGuide = async () => {
   const company = await createLiveCompany();

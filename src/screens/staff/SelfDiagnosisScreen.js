@@ -1,10 +1,11 @@
-import { isQuestion, traverseGuide } from '@mendward/domain';
+import { isQuestion, logDiagnosis, traverseGuide } from '@mendward/domain';
 import { useEffect, useState } from 'react';
 import { Button, DetailPage, Notice, Page, SourceState } from '../../components/common';
 import { StepCard } from '../../components/guides/StepCard';
 import { StepControls } from '../../components/guides/StepControls';
-import { useDiagnosisRun } from '../../hooks/useDiagnosisRun';
 import { useGuide } from '../../hooks/useGuide';
+import { useSendCommand } from '../../hooks/useSession';
+import { createId } from '../../utils/createId';
 
 const TITLE = 'Troubleshoot';
 const SKIPPED_CONCLUSION = 'The checks were started but not finished.';
@@ -13,12 +14,19 @@ const DiagnosisRun = ({ machine, guide, navigation }) => {
   // A run keeps the steps that it started with, even if a manager edits the guide meanwhile.
   const [steps] = useState(guide.steps);
   const [choices, setChoices] = useState([]);
-  const { recordResolved, recordUnresolved } = useDiagnosisRun(machine.id);
+  const [logId] = useState(createId);
+  const send = useSendCommand();
   const { step, answers } = traverseGuide(steps, choices);
+  // A run that was started from New Ticket returns to that form, which still holds what the user entered.
+  const isOverForm = navigation.getState().routes.at(-2)?.name === 'NewTicket';
+
+  const logOutcome = (outcome) => send(logDiagnosis, { id: logId, machineId: machine.id, ...outcome });
 
   const openNewTicket = async (diagnosis) => {
-    if (diagnosis.answers.length > 0) await recordUnresolved(diagnosis);
-    navigation.replace('NewTicket', { machineId: machine.id });
+    if (diagnosis.answers.length > 0) await logOutcome({ answers: diagnosis.answers, resolved: false });
+    const params = { diagnosis: { ...diagnosis, machineId: machine.id } };
+    if (isOverForm) navigation.popTo('NewTicket', params, { merge: true });
+    else navigation.replace('NewTicket', { ...params, machineId: machine.id });
   };
 
   const changeChoices = async (nextChoices) => {
@@ -27,7 +35,7 @@ const DiagnosisRun = ({ machine, guide, navigation }) => {
       await openNewTicket({ conclusion: next.step.text, answers: next.answers });
       return;
     }
-    if (next.step.endResolved) await recordResolved(next.answers);
+    if (next.step.endResolved) await logOutcome({ answers: next.answers, resolved: true });
     setChoices(nextChoices);
   };
 
@@ -36,7 +44,12 @@ const DiagnosisRun = ({ machine, guide, navigation }) => {
       eyebrow={machine.name}
       title={TITLE}
       footer={
-        <StepControls step={step} choices={choices} onChange={changeChoices} onDone={() => navigation.goBack()} />
+        <StepControls
+          step={step}
+          choices={choices}
+          onChange={changeChoices}
+          onDone={() => navigation.pop(isOverForm ? 2 : 1)}
+        />
       }
     >
       {choices.length === 0 && (

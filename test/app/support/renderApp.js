@@ -39,6 +39,10 @@ export const pressControl = async (name, role = 'button') => {
   });
 };
 
+export const pressButtons = async (...names) => {
+  for (const name of names) await pressControl(name);
+};
+
 export const fillFields = async (valuesByLabel) => {
   for (const [label, value] of Object.entries(valuesByLabel)) {
     const field = await screen.findByLabelText(label);
