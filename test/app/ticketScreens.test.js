@@ -1,4 +1,7 @@
+import { DAY_MS } from '@mendward/domain';
 import { act, screen } from '@testing-library/react-native';
+import { createMemoryServices } from '../../dev/standIns/memoryServices.mjs';
+import { createTestCompany } from '../support/testCompany.mjs';
 import { createLiveCompany, fillFields, pressControl, renderApp } from './support/renderApp';
 
 const DESCRIPTION = 'The screen stays black after switching on.';
@@ -28,6 +31,40 @@ test('a ticket made offline is not shown as received', async () => {
 
   expect(await screen.findByText(/^Saved on this phone/)).toBeOnTheScreen();
   expect(screen.getByText('Offline · 1 change waiting')).toBeOnTheScreen();
+});
+
+test('a ticket reads as received once the server replies, before its row arrives', async () => {
+  const company = await createLiveCompany();
+  const { api } = await renderApp(company, company.nurse);
+  await fillNewTicket();
+  const callWithoutSnapshots = (name, data) => company.call(company.nurse, name, data);
+  jest.spyOn(api, 'callFunction').mockImplementation(callWithoutSnapshots);
+  jest.spyOn(api, 'subscribeToQuery').mockReturnValue(() => {});
+  await pressControl('Submit');
+
+  expect(await screen.findByText('Received. Waiting for a technician.')).toBeOnTheScreen();
+  expect(screen.queryByText(/Not sent yet|waiting to send/)).not.toBeOnTheScreen();
+  // Only the server's row has a due time.
+  expect(screen.queryByText('Fix due by')).not.toBeOnTheScreen();
+});
+
+test('a resolved ticket asks the nurse whether the machine works', async () => {
+  const company = await createLiveCompany();
+  await company.advanceTo(company.technician, await company.reportFault(company.nurse, company.machine), 'resolved');
+  await renderApp(company, company.nurse);
+  await pressControl(/Please confirm/);
+
+  expect(await screen.findByText('Tom Tech has finished. Is the machine working?')).toBeOnTheScreen();
+});
+
+test('a visit whose time has passed is not the nurse’s next visit', async () => {
+  const company = await createTestCompany(createMemoryServices(Date.now() - DAY_MS));
+  await company.advanceTo(company.technician, await company.reportFault(company.nurse, company.machine), 'accepted');
+  company.advanceClock(DAY_MS);
+  await renderApp(company, company.nurse);
+  await screen.findByText(/occlusion alarm/);
+
+  expect(screen.queryByText('Next visit')).not.toBeOnTheScreen();
 });
 
 test('an offer accepted offline moves to Assigned and reads "Not yours yet"', async () => {

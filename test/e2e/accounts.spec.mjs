@@ -41,6 +41,15 @@ test('a wrong code shows an inline error', async ({ openApp }) => {
   await expect(device.getText(/That code is not right/)).toBeVisible();
 });
 
+test('"Change address" keeps the address for correction', async ({ openApp }) => {
+  const email = createEmail();
+  const device = await openApp();
+  await device.fill({ 'Work e-mail': email });
+  await device.tap('E-mail me a code');
+  await device.tap('Change address');
+  await expect(device.getField('Work e-mail')).toHaveValue(email);
+});
+
 test('an unreachable server offers Retry on the sign-in screen', async ({ openApp }) => {
   const device = await openApp();
   await device.fill({ 'Work e-mail': createEmail() });

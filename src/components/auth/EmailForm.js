@@ -5,11 +5,11 @@ import { useServices } from '../../hooks/useServices';
 import { FormField } from '../common';
 import { ServerSubmitButton } from './ServerSubmitButton';
 
-export const EmailForm = ({ onCodeSent }) => {
+export const EmailForm = ({ initialEmail, onCodeSent }) => {
   const { account } = useServices();
   const { form, submit } = useSchemaForm({
     schema: requestCodeSchema,
-    defaultValues: { email: '' },
+    defaultValues: { email: initialEmail },
     onSubmit: async ({ email }) => {
       await account.requestCode(email);
       onCodeSent(email);

@@ -13,8 +13,8 @@ import { Button } from '../common';
 // The button becomes the next step at once, and a status cannot be undone, so a double tap must not take both.
 const DOUBLE_TAP_GUARD_MS = 600;
 
-/** The one button that moves an unfinished job on. */
-export const NextStepButton = ({ ticket }) => {
+/** The one button that moves an unfinished job on. `onSent` is called once a step's command is stored. */
+export const NextStepButton = ({ ticket, onSent }) => {
   const navigation = useNavigation();
   const sendCommand = useSendCommand();
   const [isGuarded, setIsGuarded] = useState(false);
@@ -24,9 +24,10 @@ export const NextStepButton = ({ ticket }) => {
     return () => clearTimeout(timer);
   }, [isGuarded]);
 
-  const send = (definition, payload) => {
+  const send = async (definition, payload) => {
     setIsGuarded(true);
-    return sendCommand(definition, payload);
+    await sendCommand(definition, payload);
+    onSent?.();
   };
   const advanceTo = (toStatus) => send(advanceJob, { ticketId: ticket.id, toStatus });
   const acceptStep = {

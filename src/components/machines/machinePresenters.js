@@ -3,11 +3,14 @@ import { MACHINE_STATUS_TONES } from '../../theme/tones';
 import { joinDetails } from '../../utils/format';
 import { PENDING_PILL } from '../tickets/ticketPills';
 
+export const describeMachine = (machine) =>
+  joinDetails(machine.kind, machine.location, machine.serial && `SN ${machine.serial}`);
+
 export const MACHINE_PRESENTER = {
   getSearchFields: ({ name, serial, kind, assetTag, location }) => [name, serial, kind, assetTag, location],
   getCardProps: (machine) => ({
     title: machine.name,
-    detail: joinDetails(machine.kind, machine.location, machine.serial && `SN ${machine.serial}`),
+    detail: describeMachine(machine),
     pills: [
       { label: MACHINE_STATUS_LABELS[machine.status], tone: MACHINE_STATUS_TONES[machine.status] },
       machine.isProvisional && { label: 'Details needed', tone: 'warning' },

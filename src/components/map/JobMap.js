@@ -1,12 +1,10 @@
-import { estimateMinutes, getDistanceKm, hasPosition, MINUTE_MS } from '@mendward/domain';
-import Signpost from 'lucide-react-native/icons/signpost';
+import { estimateMinutes, getDistanceKm, MINUTE_MS } from '@mendward/domain';
 import { useReducer } from 'react';
 import { useOwnPosition } from '../../hooks/useLocation';
 import { useOrganization } from '../../hooks/useRows';
 import { formatDistance } from '../../utils/distance';
 import { formatDuration } from '../../utils/format';
-import { openDirections } from '../../utils/openDirections';
-import { AppText, Button, Stack } from '../common';
+import { AppText, Stack } from '../common';
 import { MapView } from './MapView';
 
 const AT_HOSPITAL_RADIUS_KM = 0.15;
@@ -18,26 +16,19 @@ const describeDistance = (position, hospital, trafficFactor) => {
   return `${formatDistance(distanceKm)} in a straight line · about ${formatDuration(driveMs)}`;
 };
 
-const HospitalLocator = ({ hospital }) => {
+/** The map and the distance to `hospital`, which must have a position. */
+export const JobMap = ({ hospital }) => {
   const position = useOwnPosition();
   const trafficFactor = useOrganization()?.trafficFactor;
   const [retryCount, retry] = useReducer((count) => count + 1, 0);
   return (
-    <>
+    <Stack gap="sm">
       <MapView key={retryCount} hospital={hospital} position={position} onRetry={retry} />
       {position && (
         <AppText variant="label" tone="textSecondary" isCentered>
           {describeDistance(position, hospital, trafficFactor)}
         </AppText>
       )}
-    </>
+    </Stack>
   );
 };
-
-/** The way to a ticket's hospital: the map, the distance, and a hand-over to the device's maps app. */
-export const JobMap = ({ ticket: { hospital } }) => (
-  <Stack gap="sm">
-    {hasPosition(hospital) && <HospitalLocator hospital={hospital} />}
-    <Button variant="secondary" icon={Signpost} label="Directions" onPress={() => openDirections(hospital)} />
-  </Stack>
-);

@@ -40,18 +40,22 @@ export const MediaViewer = ({ attachments, index, label, onChangeIndex, onClose 
         <View style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
           <Row style={styles.bar}>
             <AppText variant="title" style={styles.fill}>{`${label} of ${attachments.length}`}</AppText>
-            <IconButton
-              icon={ChevronLeft}
-              label="Previous"
-              disabled={index === 0}
-              onPress={() => onChangeIndex(index - 1)}
-            />
-            <IconButton
-              icon={ChevronRight}
-              label="Next"
-              disabled={index === attachments.length - 1}
-              onPress={() => onChangeIndex(index + 1)}
-            />
+            {attachments.length > 1 && (
+              <>
+                <IconButton
+                  icon={ChevronLeft}
+                  label="Previous"
+                  disabled={index === 0}
+                  onPress={() => onChangeIndex(index - 1)}
+                />
+                <IconButton
+                  icon={ChevronRight}
+                  label="Next"
+                  disabled={index === attachments.length - 1}
+                  onPress={() => onChangeIndex(index + 1)}
+                />
+              </>
+            )}
             <IconButton icon={X} label="Close" onPress={onClose} />
           </Row>
           <View style={styles.fill}>

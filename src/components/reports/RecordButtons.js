@@ -6,10 +6,10 @@ const RecordButton = ({ onPress }) => (
   <Button variant="secondary" icon={FileText} label="Share service record" onPress={onPress} />
 );
 
-/** Shares a repair's service record. Renders nothing until the ticket has a report. */
+/** Shares a repair's service record. */
 export const JobRecordButton = ({ ticket, reports, attachments }) => {
   const shareRecord = useShareJobRecord({ ticket, reports, attachments });
-  return reports.length > 0 && <RecordButton onPress={shareRecord} />;
+  return <RecordButton onPress={shareRecord} />;
 };
 
 /** Shares a maintenance visit's service record. Renders nothing for a repair visit, or before work has begun. */

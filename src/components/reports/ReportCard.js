@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@mendward/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMember } from '../../hooks/useSession';
-import { formatDate, formatDuration, formatTime } from '../../utils/format';
+import { formatDate, formatDateTime, formatDuration } from '../../utils/format';
 import { AppText, Button, Card, DetailList, PillRow, Stack } from '../common';
 import { AttachmentGrid } from '../media/AttachmentGrid';
 import { getReportPills } from './reportPills';
@@ -23,7 +23,7 @@ export const ReportCard = ({ report, attachments = [] }) => {
       <DetailList
         items={{
           Technician: report.technicianName,
-          Finished: `${formatDate(report.submittedAt)}, ${formatTime(report.submittedAt)}`,
+          Finished: formatDateTime(report.submittedAt),
           'Time on site': report.minutesOnSite && formatDuration(report.minutesOnSite * MINUTE_MS),
           'Parts used': report.parts.map(({ name, qty }) => `${qty} × ${name}`).join('\n'),
           Readings: report.readings.map(formatReading).join('\n'),

@@ -1,18 +1,19 @@
 import { getCommandDefinition } from '@mendward/domain';
-import { useRows } from '../../hooks/useRows';
+import { useRowsById } from '../../hooks/useRows';
 import { formatDateTime, joinDetails } from '../../utils/format';
 import { AppText, Button, ConfirmButton, ErrorText, Row, RowCard } from '../common';
 
 export const OutboxEntryCard = ({ entry, onRetry, onDismiss }) => {
   const { command, refusal } = entry;
   const definition = getCommandDefinition(command.type);
-  const ticket = useRows('tickets').rows.find(({ id }) => id === command.payload.ticketId);
+  const ticket = useRowsById('tickets').get(command.payload.ticketId);
+  const machine = useRowsById('machines').get(command.payload.machineId) ?? ticket?.machine;
   const userText = definition?.getUserText?.(command.payload);
 
   return (
     <RowCard
       title={definition?.label ?? 'Change'}
-      detail={joinDetails(ticket?.machine.name, formatDateTime(command.at))}
+      detail={joinDetails(machine?.name, formatDateTime(command.at))}
       tone={refusal && 'danger'}
       pills={[!refusal && { label: 'Waiting to send', tone: 'warning' }]}
     >

@@ -15,6 +15,7 @@ export const TicketCard = ({ ticket, children }) => {
   const now = useNow();
   const { id: memberId, role } = useMember();
   const claimPill = useIsClaimUnconfirmed(ticket) && { label: 'Not yours yet', tone: 'warning' };
+  const confirmPill = role === 'staff' && ticket.status === 'resolved' && { label: 'Please confirm', tone: 'primary' };
   const detail = joinDetails(
     role !== 'staff' && ticket.hospital.name,
     ticket.machine.location,
@@ -25,23 +26,23 @@ export const TicketCard = ({ ticket, children }) => {
   return (
     <Card gap="md" tone={isOverdue(ticket, now) && !ticket.isLocalOnly ? 'danger' : undefined}>
       <Touchable onPress={() => navigation.navigate('Ticket', { id: ticket.id }, { pop: true })} style={styles.summary}>
-        <Row style={styles.titleRow}>
-          <Stack gap="none" isFlexible>
+        <Stack gap="none">
+          <Row style={styles.titleRow}>
             <AppText variant="heading">{ticket.machine.name}</AppText>
-            {detail !== '' && (
-              <AppText variant="detail" tone="textQuiet">
-                {detail}
-              </AppText>
-            )}
-          </Stack>
-          <AppText variant="caption" tone="textQuiet" style={styles.reference}>
-            {ticket.reference}
-          </AppText>
-        </Row>
+            <AppText variant="caption" tone="textQuiet" style={styles.reference}>
+              {ticket.reference}
+            </AppText>
+          </Row>
+          {detail !== '' && (
+            <AppText variant="detail" tone="textQuiet">
+              {detail}
+            </AppText>
+          )}
+        </Stack>
         <AppText variant="detail" tone="textSecondary" numberOfLines={2}>
           {ticket.description}
         </AppText>
-        <PillRow pills={[claimPill, ...getTicketPills(ticket, now)]} />
+        <PillRow pills={[claimPill, ...getTicketPills(ticket, now), confirmPill]} />
       </Touchable>
       {children}
     </Card>
@@ -50,6 +51,6 @@ export const TicketCard = ({ ticket, children }) => {
 
 const styles = StyleSheet.create({
   summary: { gap: SPACE.sm },
-  titleRow: { alignItems: 'flex-start' },
+  titleRow: { alignItems: 'flex-start', justifyContent: 'space-between' },
   reference: { flexShrink: 0, marginTop: SPACE.xs },
 });

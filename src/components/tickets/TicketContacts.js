@@ -1,27 +1,29 @@
-import Hospital from 'lucide-react-native/icons/hospital';
-import Wrench from 'lucide-react-native/icons/wrench';
+import Signpost from 'lucide-react-native/icons/signpost';
+import { useMember } from '../../hooks/useSession';
+import { joinDetails } from '../../utils/format';
+import { openDirections } from '../../utils/openDirections';
+import { Button } from '../common';
 import { ContactCard } from './ContactCard';
-
-const joinLines = (...lines) => lines.filter(Boolean).join('\n');
 
 export const TechnicianContact = ({ technician }) =>
   technician && (
     <ContactCard
-      icon={Wrench}
       title={technician.name}
-      detail={joinLines('Technician', technician.phone)}
+      detail={joinDetails('Technician', technician.phone)}
       phone={technician.phone}
     />
   );
 
-export const HospitalContact = ({ hospital, children }) => (
-  <ContactCard
-    icon={Hospital}
-    gap="md"
-    title={hospital.name}
-    detail={joinLines(hospital.address, hospital.contactName, hospital.contactPhone)}
-    phone={hospital.contactPhone}
-  >
-    {children}
-  </ContactCard>
-);
+/** A hospital's address and contact. A technician also gets directions. */
+export const HospitalContact = ({ hospital, children }) => {
+  const { role } = useMember();
+  const lines = [hospital.address, hospital.contactName, hospital.contactPhone];
+  return (
+    <ContactCard gap="md" title={hospital.name} detail={lines.filter(Boolean).join('\n')} phone={hospital.contactPhone}>
+      {role === 'technician' && (
+        <Button variant="secondary" icon={Signpost} label="Directions" onPress={() => openDirections(hospital)} />
+      )}
+      {children}
+    </ContactCard>
+  );
+};

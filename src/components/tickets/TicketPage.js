@@ -1,30 +1,33 @@
-import { useNow } from '../../hooks/useNow';
 import { useTicketDetails } from '../../hooks/useTicketDetails';
-import { AppText, Card, Columns, Page, PillRow, Section, Stack } from '../common';
+import { Columns, Page, Section, Stack } from '../common';
 import { JobRecordButton } from '../reports/RecordButtons';
 import { ReportCard } from '../reports/ReportCard';
 import { CommentForm } from './CommentForm';
 import { ProblemCard } from './ProblemCard';
-import { getTicketPills } from './ticketPills';
+import { StatusCard } from './StatusCard';
 import { Timeline } from './Timeline';
 
 /**
- * The layout that every role's ticket screen shares. `children` follow the headline, `moreActions` follow the
- * problem, and `background` precedes the timeline.
+ * The layout that every role's ticket screen shares. `children` follow the headline, `afterProblem` and
+ * `moreActions` follow the problem, and `background` precedes the timeline.
  */
-export const TicketPage = ({ ticket, headline, canComment = true, moreActions, background, footer, children }) => {
+export const TicketPage = ({
+  ticket,
+  headline,
+  note,
+  canComment = true,
+  afterProblem,
+  moreActions,
+  background,
+  footer,
+  children,
+}) => {
   const { events, attachments, reports } = useTicketDetails(ticket.id);
-  const now = useNow();
   const getAttachments = (reportId) => attachments.filter((attachment) => attachment.reportId === reportId);
 
   const currentState = (
     <>
-      <Card gap="md">
-        <AppText variant="title" role="status">
-          {headline}
-        </AppText>
-        <PillRow pills={getTicketPills(ticket, now)} />
-      </Card>
+      <StatusCard ticket={ticket} headline={headline} note={note} />
       {children}
       {reports.length > 0 && (
         <Section title="Service report">
@@ -37,6 +40,7 @@ export const TicketPage = ({ ticket, headline, canComment = true, moreActions, b
       <Section title="The problem">
         <ProblemCard ticket={ticket} attachments={getAttachments(null)} />
       </Section>
+      {afterProblem}
       {moreActions && <Stack gap="sm">{moreActions}</Stack>}
     </>
   );

@@ -22,7 +22,7 @@ export const getHoldSentence = (ticket) => {
 
 /** Returns one plain sentence on where a ticket stands. */
 export const getStatusSentence = (ticket) => {
-  if (ticket.isLocalOnly && ticket.status === 'open')
+  if (ticket.isPending && ticket.isLocalOnly && ticket.status === 'open')
     return 'Saved on this phone. The service team has not received it yet.';
   if (ticket.isPending) return 'Your change is saved on this phone. It has not been received yet.';
   if (ticket.outcome === 'beyond_repair') return 'The machine is beyond repair. Do not use it.';

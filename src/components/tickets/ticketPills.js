@@ -30,10 +30,10 @@ const getStatusPill = (ticket) =>
     ? { label: 'On hold', tone: 'warning' }
     : { label: TICKET_STATUS_LABELS[ticket.status], tone: TICKET_STATUS_TONES[ticket.status] };
 
-/** A ticket that the server has not received has no status and no due time yet. */
+/** An unsent ticket has no status yet, and its due time arrives with the server's row. */
 export const getTicketPills = (ticket, now) => [
   ticket.isPending && PENDING_PILL,
-  !ticket.isLocalOnly && getStatusPill(ticket),
+  !(ticket.isLocalOnly && ticket.isPending) && getStatusPill(ticket),
   ticket.decline && isUnfinished(ticket) && { label: 'Handed back', tone: 'warning' },
   countsInFigures(ticket) && ticket.resolvedAt > ticket.slaDueAt && { label: 'Fixed late', tone: 'warning' },
   ticket.isHarmReported && { label: 'Possible harm', tone: 'danger' },

@@ -12,7 +12,7 @@ const OUTCOME_HINTS = {
   not_available: 'The machine stays due. You can record it later.',
 };
 
-export const MaintenanceForm = ({ visitId, machineId, ...pageProps }) => {
+export const MaintenanceForm = ({ visitId, machineId, children, ...pageProps }) => {
   const navigation = useNavigation();
   const { form, submit } = useCommandForm({
     definition: recordMaintenance,
@@ -38,6 +38,7 @@ export const MaintenanceForm = ({ visitId, machineId, ...pageProps }) => {
 
   return (
     <Page footer={<Button label="Save record" onPress={submit} />} {...pageProps}>
+      {children}
       <FormField
         form={form}
         name="outcome"

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMember } from '../../hooks/useSession';
-import { formatDate, formatTime, joinDetails } from '../../utils/format';
+import { formatDay, formatTime, joinDetails } from '../../utils/format';
 import { RowCard } from '../common';
 import { describeVisitWork, getVisitPills } from './visitText';
 
@@ -10,7 +10,7 @@ export const VisitCard = ({ visit, showsDate, isClashing }) => {
   return (
     <RowCard
       title={joinDetails(
-        showsDate && formatDate(visit.plannedStart),
+        showsDate && formatDay(visit.plannedStart),
         formatTime(visit.plannedStart),
         !showsDate && visit.hospital.name,
       )}

@@ -1,7 +1,7 @@
 import { isManager } from '@mendward/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMember } from '../../hooks/useSession';
-import { formatDate, formatDateTime, formatTime } from '../../utils/format';
+import { formatDate, formatDateTime, formatDay, formatTime } from '../../utils/format';
 import { AppText, Button, Card, DetailList, Notice, PillRow, Stack } from '../common';
 import { VisitRecordButton } from '../reports/RecordButtons';
 import { SignatureImage } from '../reports/SignatureImage';
@@ -27,11 +27,14 @@ export const VisitSummary = ({ visit }) => {
         </Notice>
       )}
       <Card gap="md">
-        <AppText variant="title">{`${formatDateTime(visit.plannedStart)} to ${formatTime(visit.plannedEnd)}`}</AppText>
+        <Stack gap="none">
+          <AppText variant="title">{formatDay(visit.plannedStart)}</AppText>
+          <AppText tone="textSecondary">{`${formatTime(visit.plannedStart)} to ${formatTime(visit.plannedEnd)}`}</AppText>
+        </Stack>
         <PillRow pills={getVisitPills(visit)} />
         <DetailList
           items={{
-            Technician: visit.technician?.name,
+            Technician: visit.technicianId !== member.id && visit.technician?.name,
             Finished: visit.finishedAt && formatDate(visit.finishedAt),
             'For the hospital': visit.signatoryName,
           }}

@@ -1,9 +1,10 @@
 import { ROLE_LABELS } from '@mendward/domain';
+import Mail from 'lucide-react-native/icons/mail';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import { useState } from 'react';
 import { AuthFrame } from '../../components/auth/AuthFrame';
 import { NewCompanyForm } from '../../components/auth/NewCompanyForm';
-import { Button, Notice } from '../../components/common';
+import { AppText, Button, Notice } from '../../components/common';
 import { useInvites } from '../../hooks/useInvites';
 import { useServices } from '../../hooks/useServices';
 
@@ -23,7 +24,7 @@ export const NotLinkedScreen = ({ user, wasDeactivated }) => {
 
   const message = wasDeactivated
     ? 'Your access was switched off. Any unsent work stays on this device, and is sent if your access returns.'
-    : `You are signed in as ${user.email}. Invitations to this address appear here.`;
+    : `You are signed in as ${user.email}.`;
   return (
     <AuthFrame title="Your account is not linked to an organization" message={message}>
       {invites.map((invite) => (
@@ -40,11 +41,17 @@ export const NotLinkedScreen = ({ user, wasDeactivated }) => {
           />
         </Notice>
       ))}
-      <Button
-        variant={invites.length > 0 || wasDeactivated ? 'secondary' : 'primary'}
-        label="Set up your company"
-        onPress={() => setIsSettingUp(true)}
-      />
+      {invites.length === 0 && !wasDeactivated && (
+        <Notice
+          icon={Mail}
+          title="No invitation yet"
+          message="Ask your service company to invite this address. The invitation will appear here."
+        />
+      )}
+      <AppText variant="detail" tone="textSecondary" isCentered>
+        Do you run a service company?
+      </AppText>
+      <Button variant="secondary" label="Set up your company" onPress={() => setIsSettingUp(true)} />
       <Button variant="link" label="Sign out" onPress={account.signOut} />
     </AuthFrame>
   );

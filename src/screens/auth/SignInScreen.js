@@ -5,13 +5,13 @@ import { CodeForm } from '../../components/auth/CodeForm';
 import { EmailForm } from '../../components/auth/EmailForm';
 
 export const SignInScreen = ({ Footer }) => {
-  const [email, setEmail] = useState(null);
-  const footer = Footer && <Footer email={email} />;
+  const [{ email, isCodeSent }, setStep] = useState({ email: '', isCodeSent: false });
+  const footer = Footer && <Footer email={isCodeSent ? email : null} />;
 
-  if (!email) {
+  if (!isCodeSent) {
     return (
       <AuthFrame title="Sign in" message="We e-mail you a code, so there is no password to remember." footer={footer}>
-        <EmailForm onCodeSent={setEmail} />
+        <EmailForm initialEmail={email} onCodeSent={(address) => setStep({ email: address, isCodeSent: true })} />
       </AuthFrame>
     );
   }
@@ -21,7 +21,7 @@ export const SignInScreen = ({ Footer }) => {
       message={`We sent a code to ${email}. It lasts ${CODE_LIFETIME_MINUTES} minutes.`}
       footer={footer}
     >
-      <CodeForm email={email} onChangeEmail={() => setEmail(null)} />
+      <CodeForm email={email} onChangeEmail={() => setStep({ email, isCodeSent: false })} />
     </AuthFrame>
   );
 };

@@ -1,4 +1,4 @@
-import { isManager, isUnfinished } from '@mendward/domain';
+import { checkMachineInService, isManager, isUnfinished } from '@mendward/domain';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
@@ -14,7 +14,7 @@ const MachineDetails = ({ machine, navigation }) => {
   const openTickets = useRows('tickets').rows.filter(
     (ticket) => ticket.machineId === machine.id && isUnfinished(ticket),
   );
-  const isInService = machine.status !== 'retired' && !machine.isArchived;
+  const isInService = checkMachineInService(machine) === null;
 
   const member = useMember();
   const canManage = isManager(member) && !machine.isArchived;
@@ -43,7 +43,6 @@ const MachineDetails = ({ machine, navigation }) => {
       {machine.isArchived && (
         <Notice title="This machine was moved or deleted" message="Its history at this hospital is kept here." />
       )}
-      <MachineFacts machine={machine} />
       {openTickets.length > 0 && (
         <Section title="Open tickets">
           {openTickets.map((ticket) => (
@@ -51,6 +50,7 @@ const MachineDetails = ({ machine, navigation }) => {
           ))}
         </Section>
       )}
+      <MachineFacts machine={machine} />
       {canManage && <MachineAdminActions machine={machine} />}
     </>
   );

@@ -1,10 +1,10 @@
 import { getVisitReportsQuery, isMachineServiced } from '@mendward/domain';
-import { DetailPage, InlineList, Page } from '../../components/common';
+import { DetailPage, InlineList, Page, RowCard } from '../../components/common';
+import { describeMachine } from '../../components/machines/machinePresenters';
 import { ReportCard } from '../../components/reports/ReportCard';
 import { MaintenanceForm } from '../../components/visits/MaintenanceForm';
 import { useLiveQuery } from '../../hooks/useRows';
 import { useMember } from '../../hooks/useSession';
-import { joinDetails } from '../../utils/format';
 
 /** One machine on a maintenance visit: its record, or for the technician the form while it is still due. */
 export const MaintenanceRecordScreen = ({ route }) => {
@@ -14,14 +14,17 @@ export const MaintenanceRecordScreen = ({ route }) => {
 
   const renderRecord = (visit) => {
     const machine = visit.machines.find(({ id }) => id === machineId);
-    const headerProps = {
-      title: machine?.name ?? 'Maintenance record',
-      eyebrow: joinDetails(machine?.location, machine?.serial),
-    };
+    const headerProps = { eyebrow: visit.hospital.name, title: 'Maintenance record' };
+    const machineCard = machine && <RowCard title={machine.name} detail={describeMachine(machine)} />;
     if (machine && member.role === 'technician' && !isMachineServiced(visit, machineId))
-      return <MaintenanceForm visitId={visitId} machineId={machineId} {...headerProps} />;
+      return (
+        <MaintenanceForm visitId={visitId} machineId={machineId} {...headerProps}>
+          {machineCard}
+        </MaintenanceForm>
+      );
     return (
       <Page {...headerProps}>
+        {machineCard}
         <InlineList
           source={{ ...reports, rows: reports.rows.filter((report) => report.machineId === machineId) }}
           empty="This machine has not been serviced on this visit."

@@ -32,7 +32,7 @@ export const SyncScreen = () => {
       <LiveList
         source={{ rows }}
         header={header}
-        empty="All your changes have been sent."
+        empty={uploads.length > 0 ? 'Everything else has been sent.' : 'All your changes have been sent.'}
         emptyIcon={CloudCheck}
         renderRow={({ entry }) => (
           <OutboxEntryCard entry={entry} onRetry={status.retryEntry} onDismiss={status.dismissEntry} />

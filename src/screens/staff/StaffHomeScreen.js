@@ -9,18 +9,22 @@ import { TicketCard } from '../../components/tickets/TicketCard';
 import { STAGE_FILTERS } from '../../components/tickets/ticketFilters';
 import { VisitCard } from '../../components/visits/VisitCard';
 import { compareVisits } from '../../components/visits/visitText';
+import { useNow } from '../../hooks/useNow';
 import { useRow, useRows } from '../../hooks/useRows';
 import { useMember } from '../../hooks/useSession';
 
 export const StaffHomeScreen = ({ navigation }) => {
   const hospital = useRow('hospitals', useMember().hospitalId).row;
+  const now = useNow();
   const tickets = useRows('tickets');
   const machines = useRows('machines');
   const faultyCount = machines.isLoading ? '–' : machines.rows.filter((machine) => machine.status === 'faulty').length;
   const countTickets = (statuses) =>
     tickets.isLoading ? '–' : tickets.rows.filter((ticket) => statuses.includes(ticket.status)).length;
   const openTickets = tickets.rows.filter(isUnfinished).sort(compareByUrgency);
-  const [nextVisit] = [...useRows('visits').rows].sort(compareVisits);
+  const [nextVisit] = useRows('visits')
+    .rows.filter((visit) => visit.plannedEnd > now)
+    .sort(compareVisits);
   const resolvedTickets = tickets.rows.filter((ticket) => ticket.status === 'resolved');
   const showTickets = (filter) => navigation.navigate('Tickets', { filter });
 

@@ -1,4 +1,10 @@
-import { confirmTicket, isAwaitingAcceptance, isUnfinished, reportStillBroken } from '@mendward/domain';
+import {
+  AUTO_CLOSE_HOURS,
+  confirmTicket,
+  isAwaitingAcceptance,
+  isUnfinished,
+  reportStillBroken,
+} from '@mendward/domain';
 import Check from 'lucide-react-native/icons/check';
 import { CommandButton, ConfirmButton, DetailPage, Row } from '../../components/common';
 import { EtaCard } from '../../components/eta/EtaCard';
@@ -42,12 +48,31 @@ const ConfirmationButtons = ({ ticket, navigation }) => {
   );
 };
 
+const CriticalTicketNotice = ({ ticket }) => {
+  const isUnsent = ticket.isPending && isUnfinished(ticket);
+  if (ticket.priority !== 'critical' || !(isUnsent || isAwaitingAcceptance(ticket))) return null;
+  return (
+    <OnCallNotice
+      title={isUnsent ? 'This critical ticket has not been sent' : 'Nobody has accepted this critical ticket yet'}
+      message="If it cannot wait, phone the service team."
+    />
+  );
+};
+
+const describeStatus = (ticket) =>
+  ticket.status === 'resolved' && ticket.outcome !== 'beyond_repair'
+    ? {
+        headline: `${ticket.technician.name} has finished. Is the machine working?`,
+        note: `With no answer, this ticket closes ${AUTO_CLOSE_HOURS} hours after the repair.`,
+      }
+    : { headline: getStatusSentence(ticket) };
+
 export const StaffTicketScreen = ({ navigation, route }) => (
   <DetailPage title="Ticket" collection="tickets" id={route.params.id}>
     {(ticket) => (
       <TicketPage
         ticket={ticket}
-        headline={getStatusSentence(ticket)}
+        {...describeStatus(ticket)}
         moreActions={
           <>
             <TicketLinks ticket={ticket} />
@@ -56,17 +81,7 @@ export const StaffTicketScreen = ({ navigation, route }) => (
         }
         footer={ticket.status === 'resolved' && <ConfirmationButtons ticket={ticket} navigation={navigation} />}
       >
-        {ticket.priority === 'critical' &&
-          (isAwaitingAcceptance(ticket) || (ticket.isPending && isUnfinished(ticket))) && (
-            <OnCallNotice
-              title={
-                ticket.isPending
-                  ? 'This critical ticket has not been sent'
-                  : 'Nobody has accepted this critical ticket yet'
-              }
-              message="If it cannot wait, phone the service team."
-            />
-          )}
+        <CriticalTicketNotice ticket={ticket} />
         <EtaCard ticket={ticket} />
         <TechnicianContact technician={ticket.technician} />
       </TicketPage>

@@ -2,10 +2,12 @@ import { DAY_MS, HOLD_REASON_LABELS, holdJob } from '@mendward/domain';
 import { Button, ChoiceField, DateTimeField, FormField, Page, ToggleField, toOptions } from '../../components/common';
 import { useCommandForm, useFieldValue } from '../../hooks/useCommandForm';
 import { useNow } from '../../hooks/useNow';
+import { useRow } from '../../hooks/useRows';
 import { getLocalDate, toTimestamp } from '../../utils/localTime';
 
 export const HoldScreen = ({ navigation, route }) => {
   const ticketId = route.params.id;
+  const ticket = useRow('tickets', ticketId).row;
   const tomorrowMorning = { date: getLocalDate(useNow() + DAY_MS), time: '09:00' };
   const { form, submit } = useCommandForm({
     definition: holdJob,
@@ -17,7 +19,7 @@ export const HoldScreen = ({ navigation, route }) => {
   const hasReturnVisit = useFieldValue(form, 'hasReturnVisit');
 
   return (
-    <Page title="Put on hold" footer={<Button label="Hold the job" onPress={submit} />}>
+    <Page eyebrow={ticket?.machine.name} title="Put on hold" footer={<Button label="Hold the job" onPress={submit} />}>
       <FormField
         form={form}
         name="reason"

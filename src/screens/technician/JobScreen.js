@@ -1,4 +1,4 @@
-import { isUnfinished } from '@mendward/domain';
+import { hasPosition, isUnfinished } from '@mendward/domain';
 import { DetailPage, Notice } from '../../components/common';
 import { LocationNotice } from '../../components/eta/LocationNotice';
 import { JobActions } from '../../components/jobs/JobActions';
@@ -14,6 +14,12 @@ const JobDetails = ({ ticket }) => {
   const isClaimUnconfirmed = useIsClaimUnconfirmed(ticket);
   const isOffer = ticket.status === 'open';
   const isActive = isUnfinished(ticket);
+  const isTravelling = ticket.status === 'en_route';
+  const hospitalCard = (
+    <HospitalContact hospital={ticket.hospital}>
+      {isActive && !ticket.statusTimes.on_site && hasPosition(ticket.hospital) && <JobMap hospital={ticket.hospital} />}
+    </HospitalContact>
+  );
 
   return (
     <TicketPage
@@ -22,6 +28,7 @@ const JobDetails = ({ ticket }) => {
         isClaimUnconfirmed ? 'Not yours yet. Someone else may take it before you have signal.' : getJobSentence(ticket)
       }
       canComment={!isOffer}
+      afterProblem={!isTravelling && hospitalCard}
       moreActions={isActive && !isOffer && <JobActions ticket={ticket} />}
       background={<RecentServices services={ticket.machine.recentServices} />}
       footer={isActive && <NextStepButton ticket={ticket} />}
@@ -34,9 +41,7 @@ const JobDetails = ({ ticket }) => {
         />
       )}
       <LocationNotice ticket={ticket} />
-      <HospitalContact hospital={ticket.hospital}>
-        {isActive && !ticket.statusTimes.on_site && <JobMap ticket={ticket} />}
-      </HospitalContact>
+      {isTravelling && hospitalCard}
     </TicketPage>
   );
 };

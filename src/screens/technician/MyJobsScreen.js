@@ -19,13 +19,6 @@ const EMPTY_MESSAGES = {
   done: 'Jobs that you finish will appear here.',
 };
 
-const renderRow = (row) =>
-  row.contractId ? (
-    <VisitCard visit={row} />
-  ) : (
-    <TicketCard ticket={row}>{row.status === 'open' && <NextStepButton key={row.id} ticket={row} />}</TicketCard>
-  );
-
 export const MyJobsScreen = ({ navigation, route }) => {
   const now = useNow();
   const tab = route.params?.tab in EMPTY_MESSAGES ? route.params.tab : 'assigned';
@@ -67,6 +60,16 @@ export const MyJobsScreen = ({ navigation, route }) => {
       />
     </Stack>
   );
+
+  // Accepting follows the job to Assigned. Otherwise the next offer's button would move under a second tap.
+  const renderRow = (row) =>
+    row.contractId ? (
+      <VisitCard visit={row} />
+    ) : (
+      <TicketCard ticket={row}>
+        {row.status === 'open' && <NextStepButton key={row.id} ticket={row} onSent={() => showTab('assigned')} />}
+      </TicketCard>
+    );
 
   return (
     <HomePage isList>

@@ -1,10 +1,13 @@
 import { requestReschedule } from '@mendward/domain';
 import { Button, DateTimeField, FormField, Page } from '../../components/common';
 import { useCommandForm } from '../../hooks/useCommandForm';
+import { useRow } from '../../hooks/useRows';
+import { formatDateTime } from '../../utils/format';
 import { toTimestamp } from '../../utils/localTime';
 
 export const RescheduleScreen = ({ navigation, route }) => {
   const visitId = route.params.id;
+  const visit = useRow('visits', visitId).row;
   const { form, submit } = useCommandForm({
     definition: requestReschedule,
     draftKey: `reschedule:${visitId}`,
@@ -14,8 +17,18 @@ export const RescheduleScreen = ({ navigation, route }) => {
   });
 
   return (
-    <Page title="Ask to reschedule" footer={<Button label="Send request" onPress={submit} />}>
-      <FormField form={form} name="proposedStart" control={DateTimeField} label="New start" />
+    <Page
+      eyebrow={visit?.hospital.name}
+      title="Ask to reschedule"
+      footer={<Button label="Send request" onPress={submit} />}
+    >
+      <FormField
+        form={form}
+        name="proposedStart"
+        control={DateTimeField}
+        label="New start"
+        hint={visit && `Now planned for ${formatDateTime(visit.plannedStart)}.`}
+      />
       <FormField
         form={form}
         name="reason"

@@ -1,4 +1,4 @@
-import { canFinishWithoutVisit, getMinutesOnSite, REPAIR_OUTCOME_LABELS, submitReport } from '@mendward/domain';
+import { REPAIR_OUTCOME_LABELS } from '@mendward/domain';
 import {
   Button,
   ChoiceField,
@@ -13,48 +13,10 @@ import { MediaField } from '../../components/media/MediaField';
 import { PartsField } from '../../components/reports/PartsField';
 import { ReadingsField } from '../../components/reports/ReadingsField';
 import { SignOffFields } from '../../components/reports/SignOffFields';
-import { useCommandForm, useFieldValue } from '../../hooks/useCommandForm';
-import { useNow } from '../../hooks/useNow';
-import { createId } from '../../utils/createId';
-import { parseInteger } from '../../utils/parseInteger';
-
-// The outcome and the minutes are null until they are edited, so that a draft keeps following the ticket.
-const EMPTY_REPORT = {
-  outcome: null,
-  workDone: '',
-  attachments: [],
-  parts: [],
-  readings: [],
-  minutesOnSite: null,
-  signatoryName: '',
-  signature: null,
-};
+import { useReportForm } from '../../hooks/useReportForm';
 
 const ReportForm = ({ ticket, navigation }) => {
-  const isWithoutVisit = canFinishWithoutVisit(ticket);
-  const defaultOutcome = isWithoutVisit ? 'fixed_remotely' : 'repaired';
-  const timelineMinutes = String(getMinutesOnSite(ticket, useNow()));
-  const { form, submit } = useCommandForm({
-    definition: submitReport,
-    draftKey: `report:${ticket.id}`,
-    defaultValues: {
-      ...EMPTY_REPORT,
-
-      wasOutOfUse: !ticket.isMachineUsable,
-    },
-    toInput: (values) => ({
-      ...values,
-      ticketId: ticket.id,
-      reportId: createId(),
-      isWithoutVisit,
-      outcome: values.outcome ?? defaultOutcome,
-      minutesOnSite: parseInteger(values.minutesOnSite ?? timelineMinutes),
-      parts: values.parts.map((part) => ({ ...part, qty: parseInteger(part.qty) })),
-    }),
-    onSent: () => navigation.goBack(),
-  });
-  const outcome = useFieldValue(form, 'outcome') ?? defaultOutcome;
-  const minutesOnSite = useFieldValue(form, 'minutesOnSite') ?? timelineMinutes;
+  const { form, submit, isWithoutVisit, outcome, minutesOnSite } = useReportForm(ticket, () => navigation.goBack());
 
   return (
     <Page
@@ -72,8 +34,10 @@ const ReportForm = ({ ticket, navigation }) => {
         control={ChoiceField}
         label="Outcome"
         options={toOptions(REPAIR_OUTCOME_LABELS)}
-        hint="“Beyond repair” retires the machine."
       />
+      {outcome === 'beyond_repair' && (
+        <Notice tone="danger" title="This retires the machine" message="The hospital is told not to use it." />
+      )}
       <FormField form={form} name="workDone" label="Work done" multiline />
       <MediaField form={form} label="Photos of the result" />
       <PartsField form={form} />
@@ -82,7 +46,8 @@ const ReportForm = ({ ticket, navigation }) => {
         form={form}
         name="wasOutOfUse"
         control={ChoiceField}
-        label="Was the machine really out of use?"
+        label="Was the machine out of use until now?"
+        hint="If so, the time counts as downtime in the hospital’s reports."
         options={YES_NO_OPTIONS}
       />
       {isWithoutVisit ? (
