@@ -1,9 +1,9 @@
 import { applyCommands } from './commandController.js';
 import { recordCrash } from './crashController.js';
 import { requestEta } from './etaController.js';
-import { importControllers } from './importController.js';
+import { importRows } from './importController.js';
 import { acceptInvite, createOrganization } from './onboardingController.js';
-import { periodReportControllers } from './periodReportController.js';
+import { readReportPages } from './periodReportController.js';
 import { requestCode, verifyCode } from './signInController.js';
 
 /** @type {Object<string, import('../services/controllerService.js').Controller>} */
@@ -11,10 +11,10 @@ export const CONTROLLERS = {
   acceptInvite,
   applyCommands,
   createOrganization,
+  importRows,
+  readReportPages,
   recordCrash,
   requestCode,
   verifyCode,
   requestEta,
-  ...importControllers,
-  ...periodReportControllers,
 };

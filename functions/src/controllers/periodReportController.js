@@ -14,7 +14,7 @@ const resolvePeriod = (request, { timeZone, now }) => ({
 });
 
 /** Returns the next page of each source that `cursors` names. Staff may request only their own hospital. */
-const readReportPages = {
+export const readReportPages = {
   schema: reportPagesSchema,
   roles: ['staff', ...MANAGER_ROLES],
   runtimeOptions: { memory: '512MiB' },
@@ -38,5 +38,3 @@ const readReportPages = {
     return { period: { ...period, organizationName: organization.name }, pages: Object.fromEntries(pageEntries) };
   },
 };
-
-export const periodReportControllers = { readReportPages };
