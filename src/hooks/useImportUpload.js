@@ -1,5 +1,6 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { createImportUpload } from '../services/imports/importService';
+import { useAbortController } from './useAbortController';
 import { useAction } from './useAction';
 import { useServices } from './useServices';
 import { useMember, useSession } from './useSession';
@@ -12,14 +13,12 @@ export const useImportUpload = (plan) => {
   const [upload] = useState(() => createImportUpload(api, orgId, plan));
   const [sentCount, setSentCount] = useState(0);
   const [appliedPlan, setAppliedPlan] = useState(null);
-  const abortControllerRef = useRef(null);
+  const { createSignal, abort } = useAbortController();
 
   const { run, isRunning, errorMessage } = useAction(async () => {
-    abortControllerRef.current = new AbortController();
-    const { signal } = abortControllerRef.current;
+    const signal = createSignal();
     setAppliedPlan(await pauseDirectoryDuring(() => upload.sendRemaining({ signal, onProgress: setSentCount })));
   });
-  useEffect(() => () => abortControllerRef.current?.abort(), []);
 
   return {
     writeCount: upload.writeCount,
@@ -28,6 +27,6 @@ export const useImportUpload = (plan) => {
     isRunning,
     errorMessage,
     start: run,
-    pause: () => abortControllerRef.current.abort(),
+    pause: abort,
   };
 };

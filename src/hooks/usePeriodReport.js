@@ -1,6 +1,7 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { exportPeriodReport } from '../services/reports/periodReportService';
 import { THEMES } from '../theme/themes';
+import { useAbortController } from './useAbortController';
 import { useServices } from './useServices';
 
 const INITIAL_PROGRESS = { fraction: 0, ticketCount: 0 };
@@ -9,12 +10,10 @@ const INITIAL_PROGRESS = { fraction: 0, ticketCount: 0 };
 export const usePeriodReport = () => {
   const { api } = useServices();
   const [progress, setProgress] = useState(INITIAL_PROGRESS);
-  const abortControllerRef = useRef(null);
-  useEffect(() => () => abortControllerRef.current?.abort(), []);
+  const { createSignal, abort } = useAbortController();
 
   const exportReport = async (request, format) => {
-    abortControllerRef.current = new AbortController();
-    const { signal } = abortControllerRef.current;
+    const signal = createSignal();
     try {
       await exportPeriodReport(api, request, { format, colors: THEMES.light.colors, signal, onProgress: setProgress });
     } catch (error) {
@@ -24,5 +23,5 @@ export const usePeriodReport = () => {
     }
   };
 
-  return { exportReport, progress, cancel: () => abortControllerRef.current?.abort() };
+  return { exportReport, progress, cancel: abort };
 };

@@ -1,5 +1,6 @@
 import { formatCount } from '@mendward/domain';
-import { AppText, Button, Stack, ProgressBar } from '../common';
+import { Button, Stack } from '../common';
+import { TaskProgress } from '../tasks/TaskProgress';
 
 const describeProgress = ({ ticketCount, isRead }) => {
   if (isRead) return 'Making the file…';
@@ -8,10 +9,7 @@ const describeProgress = ({ ticketCount, isRead }) => {
 
 export const ReportProgress = ({ progress, onCancel }) => (
   <Stack gap="sm">
-    <AppText variant="detail" tone="textSecondary" role="status" isCentered>
-      {describeProgress(progress)}
-    </AppText>
-    <ProgressBar label="Report progress" fraction={progress.fraction} />
+    <TaskProgress label="Report progress" message={describeProgress(progress)} fraction={progress.fraction} />
     <Button variant="secondary" label="Cancel" onPress={onCancel} />
   </Stack>
 );
