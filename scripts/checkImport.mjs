@@ -1,9 +1,10 @@
 // Prints what importing a file into an empty company would add, and its problems. It needs no server.
 import { readFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
-import { getMissingFields, inferTableDateOrder, matchColumns, parseRecords, planImport } from '@mendward/domain';
+import { getDateColumnIndexes, getMissingFields, inferDateOrder, matchColumns, planImport } from '@mendward/domain';
 import { readTables } from '../src/services/imports/tableReader.mjs';
 import { deriveId } from '../src/utils/deriveId.mjs';
+import { runInSlices } from '../src/utils/runInSlices.mjs';
 
 const USAGE = 'Usage: npm run -s import:check -- hospitals|machines FILE [--day-first|--month-first]';
 const DATE_ORDERS_BY_FLAG = { '--day-first': 'dayFirst', '--month-first': 'monthFirst' };
@@ -46,8 +47,9 @@ const checkFile = async (kind, bytes, requestedDateOrder) => {
     return createFileFailure({ line: table.header.line, message });
   }
 
-  const dateOrder = requestedDateOrder ?? inferTableDateOrder(kind, table, mapping).dateOrder;
-  const plan = planImport(kind, parseRecords(kind, table, { mapping, dateOrder }), EMPTY_COMPANY);
+  const inference = await runInSlices(inferDateOrder(table, getDateColumnIndexes(kind, mapping)));
+  const dateOrder = requestedDateOrder ?? inference.dateOrder;
+  const plan = await runInSlices(planImport(kind, table, { mapping, dateOrder }, EMPTY_COMPANY));
   const rowProblems = plan.entries.flatMap(({ line, errors, warnings }) =>
     [...errors, ...warnings].map((message) => ({ line, message })),
   );

@@ -1,4 +1,4 @@
-import { createExportTable, parseRecords, planImport } from '@mendward/domain';
+import { createExportTable, planImport } from '@mendward/domain';
 import { shareTextFile } from '../services/fileExportService';
 import { pickImportFile } from '../services/imports/importService';
 import { deriveId } from '../utils/deriveId.mjs';
@@ -7,8 +7,6 @@ import { useRows, useRowsById } from './useRows';
 import { useMember } from './useSession';
 
 const useCollection = (collection) => ({ ...useRows(collection), rowsById: useRowsById(collection) });
-
-const waitForNextFrame = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 
 /** Returns the file actions for `kind`, and `loadingSource` while a collection that they need has not loaded. */
 export const useImportData = (kind) => {
@@ -27,16 +25,10 @@ export const useImportData = (kind) => {
     loadingSource: Object.values(sources).find((source) => source.isLoading),
     rowCount: sources[kind].rows.length,
     pickFile: () => pickImportFile(kind),
-    createPlan: async (table, settings) => {
-      // Planning is synchronous, so the button's activity indicator must be drawn first.
-      await waitForNextFrame();
-      return planImport(kind, parseRecords(kind, table, settings), { orgId, storedRows: getStoredRows(), deriveId });
-    },
-    exportCsv: () =>
-      shareTextFile({
-        fileName: `mendward-${kind}.csv`,
-        text: formatCsv(createExportTable(kind, getStoredRows())),
-        mimeType: CSV_MIME_TYPE,
-      }),
+    createPlanTask: (table, settings) =>
+      planImport(kind, table, settings, { orgId, storedRows: getStoredRows(), deriveId }),
+    createExportTask: () => createExportTable(kind, getStoredRows()),
+    shareExport: (table) =>
+      shareTextFile({ fileName: `mendward-${kind}.csv`, text: formatCsv(table), mimeType: CSV_MIME_TYPE }),
   };
 };

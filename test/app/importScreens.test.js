@@ -1,14 +1,18 @@
 import { IMPORT_CHUNK_SIZE, MAX_IMPORT_BYTES } from '@mendward/domain';
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
 import { strToU8, zipSync } from 'fflate';
 import { pickImportFile } from '../../src/services/imports/importService';
+import { runInSlices } from '../../src/utils/runInSlices.mjs';
 import { contentsByUri } from './support/memoryFileSystem';
 import { createLiveCompany, pressControl, renderApp } from './support/renderApp';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('../../src/utils/runInSlices.mjs', () => ({
+  runInSlices: jest.fn(jest.requireActual('../../src/utils/runInSlices.mjs').runInSlices),
+}));
 
 const RELATIONSHIP_NAMESPACE = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
 
@@ -60,9 +64,49 @@ test('an import that loses its connection resumes at the failed chunk', async ()
   expect(await company.findRows('hospitals', ['regionName', '==', ''])).toHaveLength(names.length);
 });
 
+describe('a preview in progress', () => {
+  // Resolves to a function that lets the preview's task continue.
+  const startSuspendedPreview = async () => {
+    await openHospitalImport();
+    mockPickedFile('Name,Region\nMercy,North');
+    await pressControl('Choose a file');
+    await screen.findByRole('button', { name: 'Preview', disabled: false });
+
+    let resume;
+    runInSlices.mockImplementationOnce(async (task, options) => {
+      options.onProgress(0.4);
+      await new Promise((resolve) => (resume = resolve));
+      return runInSlices(task, options);
+    });
+    await pressControl('Preview');
+    return () => act(async () => resume());
+  };
+
+  test('shows its progress', async () => {
+    await startSuspendedPreview();
+    expect(screen.getByRole('progressbar', { name: 'Preview' })).toHaveAccessibilityValue({ now: 40 });
+  });
+
+  test('can be cancelled', async () => {
+    const resume = await startSuspendedPreview();
+    await pressControl('Cancel');
+    await resume();
+    expect(screen.getByRole('button', { name: 'Preview' })).not.toBeBusy();
+  });
+
+  test('is discarded when a column is changed', async () => {
+    const resume = await startSuspendedPreview();
+    await pressControl('Region: Region');
+    await pressControl('Not in this file');
+    await resume();
+    expect(screen.getByText('Check the columns')).toBeOnTheScreen();
+  });
+});
+
 test('an export opens the share sheet with a CSV file', async () => {
   await openHospitalImport();
   await pressControl('Export as CSV');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
 
   const [uri, { mimeType }] = shareAsync.mock.lastCall;
   expect(mimeType).toBe('text/csv');

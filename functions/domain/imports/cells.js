@@ -1,4 +1,5 @@
 import { dateSchema, phoneSchema } from '../common/fields.js';
+import { isPlainAscii } from '../common/text.js';
 import { parseCoordinate, parsePosition } from '../hospitals/position.js';
 import { isAmbiguousDate, parseDateCandidates } from './dates.js';
 
@@ -17,12 +18,14 @@ const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+e\+?|e\+)\d+$/i;
 const quoteCell = (text) => `“${text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text}”`;
 
 /** Returns `text` in NFC, trimmed, with single spaces and no zero-width spaces or direction marks. */
-export const cleanText = (text) =>
-  text
+export const cleanText = (text) => {
+  if (isPlainAscii(text)) return text;
+  return text
     .normalize('NFC')
     .replace(/[\u200B\u200E\u200F\u202A-\u202E\uFEFF]/g, '')
     .replace(/\s+/g, ' ')
     .trim();
+};
 
 /** Returns a cell's text without the escapes that keep it text in a spreadsheet: `'0417` and `="0417"`. */
 export const getCellText = (cell = '') =>

@@ -1,6 +1,5 @@
 import { parsePosition } from '../hospitals/position.js';
 import { getCellText, getFilledCells, isPlaceholder } from './cells.js';
-import { inferDateOrder } from './dates.js';
 import { getHeaderKey } from './headerAliases.js';
 import { IMPORT_FIELDS } from './importFields.js';
 import { HEADER_SEARCH_ROW_COUNT } from './limits.js';
@@ -83,11 +82,3 @@ export const matchColumns = (kind, table) => {
 /** Returns the required fields that have neither a column in `mapping` nor one of `fixedValues`. */
 export const getMissingFields = (kind, { mapping, fixedValues = {} }) =>
   IMPORT_FIELDS[kind].filter(({ name, isRequired }) => isRequired && mapping[name] === undefined && !fixedValues[name]);
-
-/** Returns the result of `inferDateOrder` for all the mapped date columns together. */
-export const inferTableDateOrder = (kind, table, mapping) =>
-  inferDateOrder(
-    IMPORT_FIELDS[kind]
-      .filter(({ name, isDate }) => isDate && mapping[name] !== undefined)
-      .flatMap(({ name }) => table.rows.map(({ cells }) => getCellText(cells[mapping[name]]))),
-  );

@@ -74,18 +74,3 @@ export const parseDateCandidates = (text) => {
 
 /** True when both date orders give a valid date, and the two dates differ. */
 export const isAmbiguousDate = ({ dayFirst, monthFirst }) => Boolean(dayFirst && monthFirst) && dayFirst !== monthFirst;
-
-/**
- * Infers the date order from the dates in `texts` that are valid under only one order.
- * @returns {{ dateOrder: 'dayFirst'|'monthFirst'|null, ambiguousDate?: object }} `dateOrder` is null when the
- *   evidence is absent or contradictory. `ambiguousDate` is the first date that depends on the order.
- */
-export const inferDateOrder = (texts) => {
-  const dates = [...new Set(texts)].map((text) => ({ text, ...parseDateCandidates(text) }));
-  const hasDayFirstDate = dates.some(({ dayFirst, monthFirst }) => dayFirst && !monthFirst);
-  const hasMonthFirstDate = dates.some(({ dayFirst, monthFirst }) => monthFirst && !dayFirst);
-  const ambiguousDate = dates.find(isAmbiguousDate);
-
-  if (hasDayFirstDate === hasMonthFirstDate) return { dateOrder: null, ambiguousDate };
-  return { dateOrder: hasDayFirstDate ? 'dayFirst' : 'monthFirst', ambiguousDate };
-};

@@ -1,6 +1,8 @@
-import { isValidRecord } from './matching.js';
+import { mapInBatches } from './batches.js';
 import { planHospitals } from './planHospitals.js';
 import { planMachines } from './planMachines.js';
+import { parseRecords } from './records.js';
+import { isValidRecord } from './rejection.js';
 
 /**
  * @typedef {object} PlanContext
@@ -22,30 +24,36 @@ const getAction = (record) => {
 };
 
 /**
- * Decides what importing `records` does. New rows get ids that derive from their content, so a plan made from
+ * Decides what importing `table` does. New rows get ids that derive from their content, so a plan made from
  * stale `storedRows` cannot insert a row twice.
+ * @param {object} settings Those of `parseRecords`.
  * @param {PlanContext} context
- * @returns {{ entries: PlanEntry[], referenceWrites: object[] }} One entry per record, in line order, and the
- *   writes that must precede those of the entries.
+ * @returns {import('./batches.js').Task<{ entries: PlanEntry[], referenceWrites: object[] }>} One entry per row, in
+ *   line order, and the writes that must precede those of the entries.
  */
-export const planImport = (kind, records, context) => {
-  const plan = PLANNERS[kind](records.filter(isValidRecord), context);
-  const entries = [...plan.records, ...records.filter((record) => !isValidRecord(record))]
-    .map((record) => ({ ...record, action: getAction(record) }))
-    .sort((first, second) => first.line - second.line);
-  return { entries, referenceWrites: plan.referenceWrites };
-};
+export function* planImport(kind, table, settings, context) {
+  const parsedRecords = yield* parseRecords(kind, table, settings);
+  const { records, referenceWrites } = yield* PLANNERS[kind](parsedRecords, context);
+  const entries = yield* mapInBatches(records, (record) => ({ ...record, action: getAction(record) }));
+  return { entries, referenceWrites };
+}
 
 /** Returns all the writes of `plan`, in the order that they must be applied. */
-export const getPlanWrites = (plan) => [...plan.referenceWrites, ...plan.entries.flatMap(({ write }) => write ?? [])];
+export const getPlanWrites = (plan) => [
+  ...plan.referenceWrites,
+  ...plan.entries.map(({ write }) => write).filter(Boolean),
+];
 
-/** Returns `plan` as it was applied, given the server's `{ isWritten, refusal }` for each write, by row id. */
-export const applyImportOutcomes = (plan, outcomesById) => ({
-  entries: plan.entries.map((entry) => {
-    if (!entry.write) return entry;
-    const { isWritten, refusal } = outcomesById.get(entry.write.id);
-    if (refusal) return { ...entry, action: 'skip', errors: [refusal.message] };
-    return isWritten ? entry : { ...entry, action: 'unchanged' };
-  }),
-  referenceWrites: plan.referenceWrites.filter(({ id }) => outcomesById.get(id).isWritten),
-});
+/** Returns `plan` as it was applied, given the server's `{ id, isWritten, refusal }` for each write. */
+export const applyImportOutcomes = (plan, outcomes) => {
+  const outcomesById = new Map(outcomes.map((outcome) => [outcome.id, outcome]));
+  return {
+    entries: plan.entries.map((entry) => {
+      if (!entry.write) return entry;
+      const { isWritten, refusal } = outcomesById.get(entry.write.id);
+      if (refusal) return { ...entry, action: 'skip', errors: [refusal.message] };
+      return isWritten ? entry : { ...entry, action: 'unchanged' };
+    }),
+    referenceWrites: plan.referenceWrites.filter(({ id }) => outcomesById.get(id).isWritten),
+  };
+};

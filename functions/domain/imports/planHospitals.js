@@ -1,32 +1,18 @@
+import { groupInBatches, PROGRESS_RANGES } from './batches.js';
 import {
+  areAddressesCompatible,
   createKey,
-  createWrite,
-  groupByKey,
-  indexCollection,
-  isValidRecord,
-  matchRecords,
-  rejectDuplicates,
-  rejectRecord,
-} from './matching.js';
+  getAddressKey,
+  getHospitalKey,
+  getNameKey,
+  getPositionKey,
+} from './keys.js';
+import { indexCollection, matchRecords } from './matching.js';
+import { isValidRecord, mapValidRecords, rejectDuplicates, rejectRecord } from './rejection.js';
+import { createWrite } from './writes.js';
 
 const AMBIGUOUS_NAME_MESSAGE = 'More than one hospital has this name. Add its address to say which this is.';
 const SAME_NAME_MESSAGE = 'You already have a hospital of this name elsewhere. This adds another.';
-
-export const getHospitalNameKey = ({ name }) => createKey(name);
-
-const getAddressKey = ({ name, address }) => address && createKey(name, address.replace(/[.,]/g, ' '));
-
-const getPositionKey = ({ name, lat = null, lng }) => lat !== null && createKey(name, lat, lng);
-
-/** Returns a hospital's identity: its name with its address, or else its position, or else its region. */
-export const getHospitalKey = (hospital) =>
-  getAddressKey(hospital) || getPositionKey(hospital) || createKey(hospital.name, '', hospital.regionName);
-
-const isStreetOf = (street, address) => createKey(address.split(',')[0]) === createKey(street);
-
-/** True when either address is empty, or is the first line of the other. */
-export const areAddressesCompatible = (first, second) =>
-  !first || !second || isStreetOf(first, second) || isStreetOf(second, first);
 
 /** True when `values` has no address, and its position or region does not distinguish it from `other`. */
 const isIndistinguishable = (values, other) => {
@@ -35,31 +21,33 @@ const isIndistinguishable = (values, other) => {
   return !values.regionName || !other.regionName || createKey(values.regionName) === createKey(other.regionName);
 };
 
-/** Returns a function that lists the `hospitals` with the same name as its argument. */
-const createNameLookup = (hospitals) => {
-  const hospitalsByName = groupByKey(hospitals, getHospitalNameKey);
-  return (hospital) => hospitalsByName.get(getHospitalNameKey(hospital)) ?? [];
-};
+const getValidValues = (records) => records.filter(isValidRecord).map(({ values }) => values);
 
-const rejectAmbiguousRecords = (records, index) => {
-  const findFileRows = createNameLookup(records.filter(isValidRecord).map(({ values }) => values));
-  return records.map((record) => {
+/** A task that returns a function, which lists the `hospitals` with the same key as its argument. */
+function* createLookup(hospitals, getKey) {
+  const hospitalsByKey = yield* groupInBatches(hospitals, getKey);
+  return (hospital) => hospitalsByKey.get(getKey(hospital)) ?? [];
+}
+
+function* rejectAmbiguousRecords(records, index) {
+  const isIdentified = (values) => Boolean(values.address || index.getActiveRow(values.id));
+  const fileRows = getValidValues(records);
+  if (fileRows.every(isIdentified)) return records;
+
+  const findByName = yield* createLookup(fileRows, getNameKey);
+  const findByPosition = yield* createLookup(fileRows, getPositionKey);
+  return yield* mapValidRecords(records, (record) => {
     const { values } = record;
-    if (!isValidRecord(record) || values.address || index.getActiveRow(values.id)) return record;
-    const isAmbiguous = findFileRows(values).some((other) => other !== values && isIndistinguishable(values, other));
+    if (isIdentified(values)) return record;
+    const similarRows = values.lat === undefined ? findByName(values) : findByPosition(values);
+    const isAmbiguous = similarRows.some((other) => other !== values && isIndistinguishable(values, other));
     return isAmbiguous ? rejectRecord(record, AMBIGUOUS_NAME_MESSAGE) : record;
   });
-};
+}
 
-/** Returns `{ records, referenceWrites }`, where each record has either `errors` or its `write`. */
-export const planHospitals = (validRecords, context) => {
-  const index = indexCollection('hospitals', context);
-  const keyedRecords = validRecords.map((record) => ({ ...record, key: getHospitalKey(record.values) }));
-  const records = rejectAmbiguousRecords(rejectDuplicates(keyedRecords, index, 'name and address'), index);
-  const uniqueRecords = records.filter(isValidRecord);
-  const findStoredRows = createNameLookup(index.activeRows);
-  const findFileRows = createNameLookup(uniqueRecords.map(({ values }) => values));
-
+// In order of precedence.
+function* createMatchers(records, findStoredRows) {
+  const findFileRows = yield* createLookup(getValidValues(records), getNameKey);
   const isMatchByName = (values, row, sameNameRows) => {
     if (sameNameRows.length === 1 && findStoredRows(values).length === 1 && findFileRows(values).length === 1) {
       return areAddressesCompatible(values.address, row.address);
@@ -67,19 +55,33 @@ export const planHospitals = (validRecords, context) => {
     if (!row.regionName || !isIndistinguishable(values, row)) return false;
     return sameNameRows.filter((other) => isIndistinguishable(values, other)).length === 1;
   };
-  const matchedRecords = matchRecords(uniqueRecords, index, [
+  return [
     { getKey: getAddressKey },
     { getKey: getPositionKey, isMatch: (values, row, samePositionRows) => samePositionRows.length === 1 },
-    { getKey: getHospitalNameKey, isMatch: isMatchByName },
-  ]);
-  const matchedIds = new Set(matchedRecords.map(({ id }) => id));
+    { getKey: getNameKey, isMatch: isMatchByName },
+  ];
+}
 
-  const plannedRecords = matchedRecords.map((record) => {
+const assignKey = (record) => ({ ...record, key: getHospitalKey(record.values) });
+
+/** A task that returns `{ records, referenceWrites }`, where each record has either `errors` or its `write`. */
+export function* planHospitals(parsedRecords, context) {
+  const index = indexCollection('hospitals', context);
+  const keyedRecords = yield* mapValidRecords(parsedRecords, assignKey, PROGRESS_RANGES.keying);
+  const uniqueRecords = yield* rejectDuplicates(keyedRecords, index, 'name and address');
+  const distinctRecords = yield* rejectAmbiguousRecords(uniqueRecords, index);
+
+  const findStoredRows = yield* createLookup(index.activeRows, getNameKey);
+  const matchers = yield* createMatchers(distinctRecords, findStoredRows);
+  const matchedRecords = yield* matchRecords(distinctRecords, index, matchers);
+  const matchedRows = new Set(matchedRecords.map(({ storedRow }) => storedRow));
+
+  const planRecord = (record) => {
     const { id, ...fields } = record.values;
-    const otherRows = record.storedRow ? [] : findStoredRows(fields).filter((row) => !matchedIds.has(row.id));
+    const otherRows = record.storedRow ? [] : findStoredRows(fields).filter((row) => !matchedRows.has(row));
     if (otherRows.some((row) => isIndistinguishable(fields, row))) return rejectRecord(record, AMBIGUOUS_NAME_MESSAGE);
     const warnings = otherRows.length > 0 ? [...record.warnings, SAME_NAME_MESSAGE] : record.warnings;
     return { ...record, warnings, write: createWrite('hospitals', record, fields) };
-  });
-  return { records: [...plannedRecords, ...records.filter((record) => !isValidRecord(record))], referenceWrites: [] };
-};
+  };
+  return { records: yield* mapValidRecords(matchedRecords, planRecord, PROGRESS_RANGES.diffing), referenceWrites: [] };
+}

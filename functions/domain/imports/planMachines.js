@@ -1,15 +1,9 @@
-import {
-  createKey,
-  createWrite,
-  groupByKey,
-  indexCollection,
-  isValidRecord,
-  isValueUnchanged,
-  matchRecords,
-  rejectDuplicates,
-  rejectRecord,
-} from './matching.js';
+import { groupInBatches, PROGRESS_RANGES } from './batches.js';
+import { createKey } from './keys.js';
+import { indexCollection, matchRecords } from './matching.js';
 import { createReferenceResolver } from './references.js';
+import { isValidRecord, mapValidRecords, rejectDuplicates, rejectRecord } from './rejection.js';
+import { createWrite, isValueUnchanged } from './writes.js';
 
 const MACHINE_FIELDS = ['hospitalId', 'modelId', 'serial', 'location', 'assetTag', 'udi', 'installedAt', 'warrantyEnd'];
 
@@ -26,7 +20,6 @@ const getNoSerialKey = (machine) => !machine.serial && getHospitalModelKey(machi
 
 // A row with no serial can refer to a stored machine that has one only through its asset tag.
 const isUnchangedWithoutSerial = (values, row) =>
-  !values.serial &&
   (!row.serial || Boolean(values.assetTag)) &&
   MACHINE_FIELDS.every((name) => isValueUnchanged(values[name], row[name]));
 
@@ -35,20 +28,20 @@ const requireCompatible = (fieldNames) => (values, row) =>
   fieldNames.every((name) => !values[name] || !row[name] || values[name].toLowerCase() === row[name].toLowerCase());
 
 // Pairs identical rows in linear time. A tag that several stored machines share needs the full search instead.
-const createExactMatcher = (storedMachines) => {
-  const machinesByTag = groupByKey(storedMachines, getAssetTagKey);
+function* createExactMatcher(storedMachines) {
+  const machinesByTag = yield* groupInBatches(storedMachines, getAssetTagKey);
   const hasSharedTag = (machine) => machinesByTag.get(getAssetTagKey(machine))?.length > 1;
   return {
     getKey: (machine) => !hasSharedTag(machine) && JSON.stringify(MACHINE_FIELDS.map((name) => machine[name] ?? '')),
   };
-};
+}
 
 // In order of precedence. Those after the serial number identify machines that have none.
-const createMatchers = (index, references) => [
+const createMatchers = (references, exactMatcher) => [
   { getKey: (machine) => getSerialKey(machine, references), isMatch: requireCompatible(['hospitalId']) },
   { getKey: (machine) => getSerialKey(machine, references) },
-  createExactMatcher(index.activeRows),
-  { getKey: getHospitalModelKey, isMatch: isUnchangedWithoutSerial },
+  exactMatcher,
+  { getKey: getHospitalModelKey, isApplicable: ({ serial }) => !serial, isMatch: isUnchangedWithoutSerial },
   { getKey: getAssetTagKey, isMatch: requireCompatible(['serial']) },
   {
     getKey: getNoSerialKey,
@@ -74,14 +67,14 @@ const resolveReferences = (record, index, references) => {
 };
 
 // Identical rows with no serial are separate machines, so their keys include an occurrence number.
-const assignKeys = (records, references) => {
+const createKeyGenerator = (references) => {
   const occurrenceCounts = new Map();
-  return records.map((record) => {
-    if (record.values.serial) return { ...record, key: getSerialKey(record.values, references) };
-    const contentKey = getContentKey(record.values);
+  return (values) => {
+    if (values.serial) return getSerialKey(values, references);
+    const contentKey = getContentKey(values);
     occurrenceCounts.set(contentKey, (occurrenceCounts.get(contentKey) ?? 0) + 1);
-    return { ...record, key: `${contentKey}${occurrenceCounts.get(contentKey)}` };
-  });
+    return `${contentKey}${occurrenceCounts.get(contentKey)}`;
+  };
 };
 
 const planRecord = (record, references) => {
@@ -90,22 +83,30 @@ const planRecord = (record, references) => {
     const hospitalName = references.getFields('hospitals', storedRow.hospitalId)?.name ?? 'another hospital';
     return rejectRecord(record, `This machine is registered at ${hospitalName}. To move it, open it in Equipment.`);
   }
-  const fields = Object.fromEntries(MACHINE_FIELDS.map((name) => [name, values[name]]));
-  return { ...record, write: createWrite('machines', record, fields) };
+  return { ...record, write: createWrite('machines', record, values, MACHINE_FIELDS) };
 };
 
 /** Like `planHospitals`. `referenceWrites` inserts the hospitals and models that the written machines need. */
-export const planMachines = (validRecords, context) => {
+export function* planMachines(parsedRecords, context) {
   const index = indexCollection('machines', context);
-  const references = createReferenceResolver(validRecords, context);
-  const resolvedRecords = validRecords.map((record) => resolveReferences(record, index, references));
-  const records = rejectDuplicates(assignKeys(resolvedRecords, references), index, 'model and serial number');
-  const matchedRecords = matchRecords(records.filter(isValidRecord), index, createMatchers(index, references));
-  const plannedRecords = matchedRecords.map((record) => planRecord(record, references));
-
-  const usedIds = new Set(plannedRecords.flatMap(({ write }) => [write?.fields.hospitalId, write?.fields.modelId]));
-  return {
-    records: [...plannedRecords, ...records.filter((record) => !isValidRecord(record))],
-    referenceWrites: [...references.insertsById.values()].filter(({ id }) => usedIds.has(id)),
+  const references = yield* createReferenceResolver(parsedRecords.filter(isValidRecord), context);
+  const generateKey = createKeyGenerator(references);
+  const identifyRecord = (parsedRecord) => {
+    const record = resolveReferences(parsedRecord, index, references);
+    return isValidRecord(record) ? { ...record, key: generateKey(record.values) } : record;
   };
-};
+  const keyedRecords = yield* mapValidRecords(parsedRecords, identifyRecord, PROGRESS_RANGES.keying);
+  const uniqueRecords = yield* rejectDuplicates(keyedRecords, index, 'model and serial number');
+
+  const exactMatcher = yield* createExactMatcher(index.activeRows);
+  const matchedRecords = yield* matchRecords(uniqueRecords, index, createMatchers(references, exactMatcher));
+  const records = yield* mapValidRecords(
+    matchedRecords,
+    (record) => planRecord(record, references),
+    PROGRESS_RANGES.diffing,
+  );
+
+  const usedIds = new Set();
+  for (const { write } of records) usedIds.add(write?.fields.hospitalId).add(write?.fields.modelId);
+  return { records, referenceWrites: [...references.insertsById.values()].filter(({ id }) => usedIds.has(id)) };
+}

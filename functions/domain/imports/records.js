@@ -3,8 +3,10 @@ import { normalizeText } from '../common/text.js';
 import { saveMachine } from '../equipment/saveMachine.js';
 import { saveModel } from '../equipment/saveModel.js';
 import { hospitalFieldsSchema } from '../hospitals/saveHospital.js';
+import { mapInBatches, PROGRESS_RANGES } from './batches.js';
 import { getCellText, getFilledCells, isPlaceholder } from './cells.js';
 import { getImportFieldLabel, IMPORT_FIELDS } from './importFields.js';
+import { memoize } from './memoize.js';
 
 /**
  * One parsed row. `values` has no key for an empty cell, so an import never erases a stored field.
@@ -54,10 +56,16 @@ const parseField = (field, cell, settings) => {
   return text && !isPlaceholder(text) ? field.parseCell(text, settings) : {};
 };
 
-const parseRow = ({ line, cells }, fields, settings) => {
-  const record = { line, values: { ...settings.fixedValues }, errors: [], warnings: [] };
-  for (const field of fields) {
-    const { value, error, warning } = parseField(field, cells[settings.mapping[field.name]], settings);
+const createColumnParser = (field, settings) => {
+  const parseCell = (cell) => parseField(field, cell, settings);
+  // Dates repeat and are slow to parse. In the other columns, a cache costs more than it saves.
+  return { field, columnIndex: settings.mapping[field.name], parseCell: field.isDate ? memoize(parseCell) : parseCell };
+};
+
+const parseRow = ({ line, cells }, columnParsers, fixedValues) => {
+  const record = { line, values: { ...fixedValues }, errors: [], warnings: [] };
+  for (const { field, columnIndex, parseCell } of columnParsers) {
+    const { value, error, warning } = parseCell(cells[columnIndex]);
     if (value !== undefined) record.values[field.name] = value;
     if (error) record.errors.push(`${field.label}: ${error}`);
     if (warning) record.warnings.push(`${field.label}: ${warning}`);
@@ -68,9 +76,9 @@ const parseRow = ({ line, cells }, fields, settings) => {
 const findStructureError = ({ cells }, header) => {
   if (header.cells.every((cell, index) => cell.trim() === cells[index]?.trim())) return 'This row repeats the header.';
 
-  const [firstCell, ...otherCells] = getFilledCells(cells);
+  const firstCell = cells.find((cell) => cell.trim()).trim();
   if (TOTAL_PATTERN.test(firstCell)) return 'This row is a total.';
-  if (otherCells.length === 0 && COMMENT_PATTERN.test(firstCell)) return 'This row is a note.';
+  if (COMMENT_PATTERN.test(firstCell) && getFilledCells(cells).length === 1) return 'This row is a note.';
   if (cells.slice(header.cells.length).some((cell) => cell.trim())) {
     return 'This row has more cells than the header. Put quotes around any value that contains the separator.';
   }
@@ -88,15 +96,18 @@ const validateValues = (kind, values) =>
  * @param {import('./columns.js').ColumnMapping} settings.mapping
  * @param {'dayFirst'|'monthFirst'|null} [settings.dateOrder] Without it, an ambiguous date is an error.
  * @param {object} [settings.fixedValues] Values for every row, such as the hospital of a one-hospital inventory.
- * @returns {ImportRecord[]}
+ * @returns {import('./batches.js').Task<ImportRecord[]>}
  */
 export const parseRecords = (kind, table, settings) => {
-  const mappedFields = IMPORT_FIELDS[kind].filter(({ name }) => settings.mapping[name] !== undefined);
-  return table.rows.map((row) => {
-    const parsedRow = parseRow(row, mappedFields, settings);
+  const columnParsers = IMPORT_FIELDS[kind]
+    .filter(({ name }) => settings.mapping[name] !== undefined)
+    .map((field) => createColumnParser(field, settings));
+  const parseRecord = (row) => {
+    const parsedRow = parseRow(row, columnParsers, settings.fixedValues);
     const record = kind === 'hospitals' ? combineHospitalColumns(parsedRow, settings) : parsedRow;
     const structureError = findStructureError(row, table.header);
     const errors = structureError ? [structureError] : [...record.errors, ...validateValues(kind, record.values)];
     return errors.length > 0 ? { ...record, errors, warnings: [] } : record;
-  });
+  };
+  return mapInBatches(table.rows, parseRecord, PROGRESS_RANGES.parsing);
 };

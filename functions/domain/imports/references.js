@@ -1,21 +1,22 @@
-import { createKey, createWrite, groupByKey, indexCollection } from './matching.js';
-import { areAddressesCompatible, getHospitalKey, getHospitalNameKey } from './planHospitals.js';
-
-const getModelKey = ({ manufacturer, modelName }) => createKey(manufacturer, modelName);
+import { groupInBatches } from './batches.js';
+import { areAddressesCompatible, createKey, getHospitalKey, getModelKey, getNameKey } from './keys.js';
+import { indexCollection } from './matching.js';
+import { memoize } from './memoize.js';
+import { createWrite } from './writes.js';
 
 /**
- * Resolves the hospitals and models that the machine `records` name. `insertsById` collects a write for each one that is
- * not stored yet.
+ * A task that returns a resolver of the hospitals and models that the machine `records` name. Its `insertsById` collects
+ * a write for each one that is not stored yet.
  */
-export const createReferenceResolver = (records, context) => {
+export function* createReferenceResolver(records, context) {
   const indexes = {
     hospitals: indexCollection('hospitals', context),
     machineModels: indexCollection('machineModels', context),
   };
-  const hospitalsByName = groupByKey(indexes.hospitals.activeRows, getHospitalNameKey);
-  const hospitalsByKey = groupByKey(indexes.hospitals.activeRows, getHospitalKey);
-  const modelsByKey = groupByKey(indexes.machineModels.activeRows, getModelKey);
-  const addressedRecordsByName = groupByKey(
+  const hospitalsByName = yield* groupInBatches(indexes.hospitals.activeRows, getNameKey);
+  const hospitalsByKey = yield* groupInBatches(indexes.hospitals.activeRows, getHospitalKey);
+  const modelsByKey = yield* groupInBatches(indexes.machineModels.activeRows, getModelKey);
+  const addressedRecordsByName = yield* groupInBatches(
     records,
     ({ values }) => values.hospitalAddress && createKey(values.hospital),
   );
@@ -33,7 +34,7 @@ export const createReferenceResolver = (records, context) => {
   };
 
   const findHospitals = (fields) => {
-    const sameNameRows = hospitalsByName.get(getHospitalNameKey(fields)) ?? [];
+    const sameNameRows = hospitalsByName.get(getNameKey(fields)) ?? [];
     if (!fields.address) return sameNameRows;
     return (
       hospitalsByKey.get(getHospitalKey(fields)) ??
@@ -53,27 +54,36 @@ export const createReferenceResolver = (records, context) => {
 
   const getFields = (collection, id) => indexes[collection].getActiveRow(id) ?? insertsById.get(id)?.fields;
 
+  const resolveHospitalIds = ({ hospitalId, hospital: name, hospitalAddress: address }) => {
+    if (indexes.hospitals.getActiveRow(hospitalId)) return [hospitalId];
+    const fields = { name, address };
+    const ids = findHospitals(fields).map(({ id }) => id);
+    return ids.length > 0 ? ids : deriveHospitalIds(fields);
+  };
+
+  const resolveModelIds = ({ manufacturer, modelName, kind }) => {
+    const fields = { manufacturer, modelName, kind };
+    const key = getModelKey(fields);
+    return modelsByKey.get(key)?.map(({ id }) => id) ?? [deriveReferenceId('machineModels', key, fields)];
+  };
+
+  const getModelIdentity = (modelId) => {
+    const model = getFields('machineModels', modelId);
+    return model ? getModelKey(model) : modelId;
+  };
+
+  // Thousands of rows name the same few hospitals and models. A parsed cell has no newline, so cache keys are unique.
   return {
     insertsById,
     /** Returns the fields of a stored or planned hospital or model. */
     getFields,
-    /** Returns the ids of all the hospitals that `values` can refer to; at least one. */
-    resolveHospitalIds: ({ hospitalId, hospital: name, hospitalAddress: address }) => {
-      if (indexes.hospitals.getActiveRow(hospitalId)) return [hospitalId];
-      const fields = { name, address };
-      const ids = findHospitals(fields).map(({ id }) => id);
-      return ids.length > 0 ? ids : deriveHospitalIds(fields);
-    },
-    /** Returns the ids of all the models that `values` can refer to; at least one. */
-    resolveModelIds: ({ manufacturer, modelName, kind }) => {
-      const fields = { manufacturer, modelName, kind };
-      const key = getModelKey(fields);
-      return modelsByKey.get(key)?.map(({ id }) => id) ?? [deriveReferenceId('machineModels', key, fields)];
-    },
+    /** Returns the ids of all the hospitals that a record's values can refer to; at least one. */
+    resolveHospitalIds: memoize(resolveHospitalIds, (values) =>
+      [values.hospitalId, values.hospital, values.hospitalAddress].join('\n'),
+    ),
+    /** Returns the ids of all the models that a record's values can refer to; at least one. */
+    resolveModelIds: memoize(resolveModelIds, (values) => [values.manufacturer, values.modelName].join('\n')),
     /** Returns a key that is equal for models of the same name, which the model form does not prevent. */
-    getModelIdentity: (modelId) => {
-      const model = getFields('machineModels', modelId);
-      return model ? getModelKey(model) : modelId;
-    },
+    getModelIdentity: memoize(getModelIdentity),
   };
-};
+}

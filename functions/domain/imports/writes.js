@@ -1,26 +1,23 @@
-import { z } from 'zod';
-import { idSchema } from '../common/fields.js';
-import { saveMachine } from '../equipment/saveMachine.js';
-import { saveModel } from '../equipment/saveModel.js';
-import { saveHospital } from '../hospitals/saveHospital.js';
-
-export const IMPORT_CHUNK_SIZE = 400;
-
-/** The command that validates and saves an imported row, by collection. */
-export const IMPORT_COMMANDS = { hospitals: saveHospital, machineModels: saveModel, machines: saveMachine };
+import { cleanText } from './cells.js';
 
 /**
  * One row to save. An update carries only the fields that change, and an insert never overwrites a row.
  * @typedef {{ collection: string, id: string, isInsert: boolean, fields: object }} ImportWrite
  */
-const writeSchema = z.object({
-  collection: z.enum(Object.keys(IMPORT_COMMANDS)),
-  id: idSchema,
-  isInsert: z.boolean(),
-  fields: z.record(z.string(), z.unknown()),
-});
 
-export const importChunkSchema = z.object({
-  orgId: idSchema,
-  writes: z.array(writeSchema).max(IMPORT_CHUNK_SIZE, `Send at most ${IMPORT_CHUNK_SIZE} rows at once.`),
-});
+/** True when a file's `value` is absent, or equals `storedValue` apart from whitespace. */
+export const isValueUnchanged = (value, storedValue) =>
+  value === undefined || value === storedValue || (typeof storedValue === 'string' && value === cleanText(storedValue));
+
+/**
+ * Returns the write that gives a matched record's row the `values` of `fieldNames`, or null if it already has them.
+ * @returns {ImportWrite|null}
+ */
+export const createWrite = (collection, { id, storedRow }, values, fieldNames = Object.keys(values)) => {
+  const changedNames = fieldNames.filter((name) => !isValueUnchanged(values[name], storedRow?.[name]));
+  if (changedNames.length === 0) return null;
+
+  const fields = {};
+  for (const name of changedNames) fields[name] = values[name];
+  return { collection, id, isInsert: !storedRow, fields };
+};

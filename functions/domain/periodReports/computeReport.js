@@ -1,6 +1,6 @@
+import { groupByKey } from '../common/groups.js';
 import { normalizeText } from '../common/text.js';
 import { countsInFigures, hasMetSla } from '../figures/dailyFigures.js';
-import { groupByKey } from '../imports/matching.js';
 import { isOverdue } from '../tickets/priority.js';
 import { findRepeatedJobIds, REPEAT_FAULT_WINDOW_MS } from './firstTimeFix.js';
 import { computeSummary, sumField } from './summary.js';

@@ -1,9 +1,11 @@
-import { getMissingFields, inferTableDateOrder } from '@mendward/domain';
-import { useMemo } from 'react';
+import { formatCount, getMissingFields } from '@mendward/domain';
+import { useDateOrderInference } from '../../hooks/useDateOrderInference';
+import { useDelayedFlag } from '../../hooks/useDelayedFlag';
 import { useRowsById } from '../../hooks/useRows';
 import { formatCalendarDate } from '../../utils/format';
-import { AppText, Button, ChoiceField, Notice, Page } from '../common';
+import { AppText, ChoiceField, Notice, Page } from '../common';
 import { HospitalField } from '../hospitals/HospitalField';
+import { TaskButton } from '../tasks/TaskButton';
 import { ColumnFields } from './ColumnFields';
 import { FileCard } from './FileCard';
 
@@ -19,24 +21,39 @@ const DateOrderField = ({ ambiguousDate: { text, dayFirst, monthFirst }, isInfer
   />
 );
 
-const getBlockingMessage = (missingFields, isDateOrderMissing) => {
+// A small file's dates are read within a frame, and the message must not flash.
+const READING_MESSAGE_DELAY_MS = 200;
+
+const getBlockingMessage = ({ missingFields, isReadingDates, isDateOrderMissing }) => {
   if (missingFields.length > 0) return `Still to match: ${missingFields.map(({ label }) => label).join(', ')}.`;
+  if (isReadingDates) return 'Reading the dates…';
   return isDateOrderMissing ? 'Choose how the dates are written.' : null;
 };
 
-export const ColumnsStep = ({ kind, file, selection, onChange, onSelectTable, onClearFile, onPreview }) => {
+export const ColumnsStep = ({
+  kind,
+  file,
+  selection,
+  createPlanTask,
+  onChange,
+  onSelectTable,
+  onClearFile,
+  onPreview,
+}) => {
   const { table, mapping, hospitalId } = selection;
-  const inference = useMemo(() => inferTableDateOrder(kind, table, mapping), [kind, table, mapping]);
+  const inference = useDateOrderInference(kind, table, mapping);
+  const isReadingDates = useDelayedFlag(!inference, READING_MESSAGE_DELAY_MS);
   const hospital = useRowsById('hospitals').get(hospitalId);
 
   const isSingleHospital = kind === 'machines' && mapping.hospital === undefined;
   const settings = {
     mapping,
-    dateOrder: selection.dateOrder ?? inference.dateOrder,
+    dateOrder: selection.dateOrder ?? inference?.dateOrder,
     fixedValues: isSingleHospital && hospital ? { hospital: hospital.name, hospitalId } : {},
   };
   const missingFields = getMissingFields(kind, settings);
-  const blockingMessage = getBlockingMessage(missingFields, inference.ambiguousDate && !settings.dateOrder);
+  const isDateOrderMissing = inference?.ambiguousDate && !settings.dateOrder;
+  const blockingMessage = getBlockingMessage({ missingFields, isReadingDates, isDateOrderMissing });
 
   const footer = (
     <>
@@ -45,7 +62,15 @@ export const ColumnsStep = ({ kind, file, selection, onChange, onSelectTable, on
           {blockingMessage}
         </AppText>
       )}
-      <Button label="Preview" disabled={Boolean(blockingMessage)} onPress={() => onPreview(settings)} />
+      {/* The key cancels a running preview when its input changes. */}
+      <TaskButton
+        key={JSON.stringify([table.name, table.header.line, settings])}
+        label="Preview"
+        progressMessage={`Checking ${formatCount(table.rows.length, 'row')}…`}
+        disabled={!inference || Boolean(blockingMessage)}
+        createTask={() => createPlanTask(table, settings)}
+        onComplete={onPreview}
+      />
     </>
   );
 
@@ -53,7 +78,7 @@ export const ColumnsStep = ({ kind, file, selection, onChange, onSelectTable, on
     <Page eyebrow={`Import ${kind}`} title="Check the columns" footer={footer}>
       <FileCard file={file} table={table} onSelectTable={onSelectTable} onClearFile={onClearFile} />
       {file.warning && <Notice tone="warning" title="Check this file" message={file.warning} />}
-      {inference.ambiguousDate && (
+      {inference?.ambiguousDate && (
         <DateOrderField
           ambiguousDate={inference.ambiguousDate}
           isInferred={Boolean(inference.dateOrder)}

@@ -2,6 +2,7 @@ import { formatCount, MAX_IMPORT_MEGABYTES, MAX_IMPORT_ROW_COUNT } from '@mendwa
 import Download from 'lucide-react-native/icons/download';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { AppText, Button, Page, RowCard, SourceState } from '../common';
+import { TaskButton } from '../tasks/TaskButton';
 import { formatRowCount } from './importPresenter';
 
 const COLUMN_HINTS = {
@@ -10,7 +11,11 @@ const COLUMN_HINTS = {
     'One machine a row, with its hospital, manufacturer and model. Serial, ward, asset tag, UDI and dates are read too.',
 };
 
-export const FileStep = ({ kind, importData: { loadingSource, rowCount, exportCsv }, onChooseFile }) => (
+export const FileStep = ({
+  kind,
+  importData: { loadingSource, rowCount, createExportTask, shareExport },
+  onChooseFile,
+}) => (
   <Page title={`Import or export ${kind}`}>
     {loadingSource ? (
       <SourceState source={loadingSource} />
@@ -33,7 +38,13 @@ export const FileStep = ({ kind, importData: { loadingSource, rowCount, exportCs
               ? 'The file will have only its header row, which makes a template to fill in.'
               : 'To change many at once, edit the file in a spreadsheet and import it again.'}
           </AppText>
-          <Button variant="secondary" label="Export as CSV" onPress={exportCsv} />
+          <TaskButton
+            variant="secondary"
+            label="Export as CSV"
+            progressMessage="Making the file…"
+            createTask={createExportTask}
+            onComplete={shareExport}
+          />
         </RowCard>
       </>
     )}

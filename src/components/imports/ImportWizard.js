@@ -32,7 +32,8 @@ export const ImportWizard = ({ kind }) => {
       onChange={(changes) => setSelection({ ...selection, ...changes })}
       onSelectTable={selectTable}
       onClearFile={() => setFile(null)}
-      onPreview={async (settings) => setPlan(await importData.createPlan(selection.table, settings))}
+      createPlanTask={importData.createPlanTask}
+      onPreview={setPlan}
     />
   );
 };

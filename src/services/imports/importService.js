@@ -40,7 +40,7 @@ export const createImportUpload = (api, orgId, plan) => {
       outcomes.push(...reply.outcomes);
       onProgress(outcomes.length);
     }
-    return applyImportOutcomes(plan, new Map(outcomes.map((outcome) => [outcome.id, outcome])));
+    return applyImportOutcomes(plan, outcomes);
   };
   return { writeCount: writes.length, sendRemaining };
 };
