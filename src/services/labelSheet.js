@@ -4,15 +4,12 @@ import { joinDetails } from '../utils/format';
 import { html, renderPrintDocument } from '../utils/html';
 
 // Level Q still decodes with a quarter of the code worn off. The standard requires a quiet zone of 4 modules.
-const QR_OPTIONS = { ecc: 'Q', border: 4 };
+// Scoring all 8 masks is nearly 90% of encoding, and for a label's link mask 2 decodes as reliably as the winner.
+const QR_OPTIONS = { ecc: 'Q', border: 4, maskPattern: 2 };
 
-const LABELS_PER_TASK = 10;
+const collator = new Intl.Collator(undefined, { numeric: true });
 
-const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve));
-
-const captionCollator = new Intl.Collator(undefined, { numeric: true });
-
-// Two columns of 88 mm fit both A4 and Letter.
+// Two columns of 88 mm fit both A4 and Letter. The cut line is solid, because dashes triple the size of the PDF.
 const STYLES = html`<style>
   body {
     font-size: 0;
@@ -20,7 +17,7 @@ const STYLES = html`<style>
   .cell {
     display: inline-block;
     width: 88mm;
-    margin: 0 2mm 2mm;
+    margin: 0 2mm 4mm;
     vertical-align: top;
     break-inside: avoid;
   }
@@ -35,7 +32,7 @@ const STYLES = html`<style>
     display: flex;
     align-items: center;
     min-height: 40mm;
-    border: 0.2mm dashed;
+    border: 0.2mm solid;
     border-radius: 3mm;
   }
   svg {
@@ -82,23 +79,27 @@ const renderLabel = ({ machine, caption }, { name, onCallPhone }) =>
     </div>
   </div>`;
 
+const compareLabels = (first, second) =>
+  collator.compare(first.caption, second.caption) ||
+  collator.compare(first.machine.name, second.machine.name) ||
+  collator.compare(first.machine.serial, second.machine.serial);
+
 /**
- * Resolves to the printable document of `machines`' labels, ordered by hospital and ward. Those are captions outside
- * the cut line, because a label stays on a machine that moves.
+ * A task for `runInSlices` that returns the printable document of `machines`' labels, ordered by hospital, ward, name
+ * and serial. The first two are a caption outside the cut line, because a label stays on a machine that moves.
  */
-export const renderLabelSheet = async ({ machines, hospitalsById, organization }) => {
+export function* renderLabelSheet({ machines, hospitalsById, organization }) {
   const labels = machines
-    .map((machine) => ({
-      machine,
-      caption: joinDetails(hospitalsById.get(machine.hospitalId)?.name, machine.location),
-    }))
-    .sort((first, second) => captionCollator.compare(first.caption, second.caption));
+    .map((machine) => {
+      const caption = joinDetails(hospitalsById.get(machine.hospitalId)?.name, machine.location);
+      return { machine, caption };
+    })
+    .sort(compareLabels);
 
   const body = [];
   for (const label of labels) {
-    // Encoding hundreds of QR codes takes seconds, and must not block the UI for that long.
-    if (body.length % LABELS_PER_TASK === 0) await yieldToEventLoop();
+    yield body.length / labels.length;
     body.push(renderLabel(label, organization));
   }
   return renderPrintDocument({ title: 'Machine labels', head: STYLES, body });
-};
+}
