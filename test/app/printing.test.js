@@ -1,6 +1,7 @@
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { sharePdf } from '../../src/services/printService';
+import { renderLetterhead } from '../../src/services/reports/letterhead';
 import { html } from '../../src/utils/html';
 import { contentsByUri, Paths } from './support/memoryFileSystem';
 
@@ -26,6 +27,11 @@ describe('html', () => {
   test('renders zero, but not null, undefined or false', () => {
     expect(String(html`${0}${null}${undefined}${false}`)).toBe('0');
   });
+});
+
+test('the page footer escapes its text for CSS', () => {
+  const document = renderLetterhead({ title: 'A', subtitle: "B's<é", now: 0, timeZone: 'UTC', colors: {} });
+  expect(String(document)).toContain(String.raw`content: 'A\3a \20 B\27 s\3c \e9 ';`);
 });
 
 describe('sharePdf', () => {

@@ -76,6 +76,17 @@ describe('period report', () => {
     );
   });
 
+  test('the hospital can be set back to all hospitals', async () => {
+    await openReports();
+    await pressControl('Hospital: All hospitals');
+    await pressControl(/^South Clinic/);
+    await pressControl('Hospital: South Clinic');
+    await pressControl('All hospitals');
+    await pressControl('Export CSV');
+
+    expect(await readSharedFile()).toContain('North General');
+  });
+
   test('the CSV keeps accents and formulas as text', async () => {
     await openReports({ description: '=SUM(A1:A9) shows on the écran.' });
     await pressControl('Export CSV');

@@ -44,6 +44,7 @@ test('acceptance 11: a manager prints last month’s report for one hospital', a
   expect(text).toContain('Door latch 1 2');
   expect(text.match(/It shows <b>E42<\/b>/g)).toHaveLength(30);
   expect(text).not.toMatch(/South Clinic|S-200/);
+  for (const page of pages) expect(page).toContain('Service report: North General');
 
   const jobPages = pages.filter((page) => page.includes('E42'));
   expect(jobPages.length).toBeGreaterThan(1);

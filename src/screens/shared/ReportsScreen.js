@@ -1,8 +1,8 @@
 import { getReportPresets, isManager, reportRequestSchema } from '@mendward/domain';
 import { ErrorText, FormField, Notice, Page } from '../../components/common';
+import { HospitalField } from '../../components/hospitals/HospitalField';
 import { PeriodFields } from '../../components/periodReports/PeriodFields';
 import { FormatButtons, FormatDescriptions } from '../../components/periodReports/ReportFormats';
-import { ReportHospitalField } from '../../components/periodReports/ReportHospitalField';
 import { ReportProgress } from '../../components/periodReports/ReportProgress';
 import { useAction } from '../../hooks/useAction';
 import { usePeriodReport } from '../../hooks/usePeriodReport';
@@ -53,7 +53,16 @@ export const ReportsScreen = () => {
         />
       )}
       <PeriodFields form={form} presets={presets} />
-      {isManager(member) && <FormField form={form} name="hospitalId" control={ReportHospitalField} />}
+      {isManager(member) && (
+        <FormField
+          form={form}
+          name="hospitalId"
+          control={HospitalField}
+          placeholder="All hospitals"
+          hint="For a customer, choose only their hospital."
+          action={{ label: 'All hospitals', onPress: () => form.setFieldValue('hospitalId', null) }}
+        />
+      )}
       <FormatDescriptions />
     </Page>
   );

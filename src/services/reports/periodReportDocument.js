@@ -1,7 +1,8 @@
-import { formatCount, getZonedDateTime } from '@mendward/domain';
+import { formatCount } from '@mendward/domain';
 import { formatCalendarDate, joinDetails } from '../../utils/format';
 import { html } from '../../utils/html';
-import { renderLetterhead, renderNote, renderSection } from './printLayout';
+import { renderLetterhead } from './letterhead';
+import { describeTimeZone, renderNote, renderSection } from './printLayout';
 import { renderTrendChart } from './reportChart';
 import { REPORT_FIGURES } from './reportFigures';
 import { renderHospitalTable, renderJobTable, renderMachineTable, renderPartTable } from './reportTables';
@@ -55,8 +56,8 @@ const renderSummary = (summary) => {
 const renderFootnotes = ({ period, excludedCount }) => {
   const definitions = REPORT_FIGURES.map(({ label, definition }) => html`<li><b>${label}.</b> ${definition}</li>`);
   const remarks = [
-    `Dates and times are in the ${period.timeZone} time zone. Percentages are rounded down.`,
-    'A dash means that there was nothing to measure.',
+    describeTimeZone(period.timeZone),
+    'Percentages are rounded down. A dash means that there was nothing to measure.',
     excludedCount > 0 && `Left out: ${formatCount(excludedCount, 'cancelled or duplicate ticket')}.`,
   ];
   const content = [
@@ -105,7 +106,8 @@ export const renderPeriodReport = (report, colors) => {
       hospital?.name ?? 'All hospitals',
       `${formatCalendarDate(period.fromDate)} to ${formatCalendarDate(period.toDate)}`,
     ),
-    issuedText: `Issued ${getZonedDateTime(period.now, period.timeZone)}`,
+    now: period.now,
+    timeZone: period.timeZone,
     colors,
     head: renderStyles(colors),
     body,

@@ -76,7 +76,8 @@ export const REPORT_FIGURES = [
       maintenance.dueCount === 0
         ? 'None was due'
         : formatPart(maintenance.servicedCount, maintenance.dueCount, 'machine'),
-    getShortBasis: ({ maintenance }) => `${maintenance.servicedCount} of ${maintenance.dueCount}`,
+    getShortBasis: ({ maintenance }) =>
+      maintenance.dueCount === 0 ? 'None due' : `${maintenance.servicedCount} of ${maintenance.dueCount}`,
     definition:
       'Machines serviced ÷ machines due, over the maintenance rounds dated in the period, from the day that the contract was entered.',
   },

@@ -1,6 +1,7 @@
 import { getZonedDateTime } from '@mendward/domain';
 import { html } from '../../utils/html';
-import { renderLetterhead, renderMultiline, renderNote, renderSection, renderTable } from './printLayout';
+import { renderLetterhead } from './letterhead';
+import { describeTimeZone, renderMultiline, renderNote, renderSection, renderTable } from './printLayout';
 
 export const NOT_RECORDED = 'Not recorded';
 
@@ -63,7 +64,8 @@ export const renderServiceRecord = ({ title, subtitle, isPending, body }, { orga
     organizationName: organization.name,
     title,
     subtitle,
-    issuedText: `Issued ${getZonedDateTime(now, organization.timeZone)}`,
+    now,
+    timeZone: organization.timeZone,
     colors,
     head: STYLES,
     body: [
@@ -71,7 +73,7 @@ export const renderServiceRecord = ({ title, subtitle, isPending, body }, { orga
       body,
       html`<footer class="quiet">
         This is a record of the service as the technician reported it. It is not a certificate of calibration, safety or
-        regulatory compliance. Times are in the ${organization.timeZone} time zone.
+        regulatory compliance. ${describeTimeZone(organization.timeZone)}
       </footer>`,
     ],
   });
