@@ -53,7 +53,7 @@ function* createMatchers(records, findStoredRows) {
       return areAddressesCompatible(values.address, row.address);
     }
     if (!row.regionName || !isIndistinguishable(values, row)) return false;
-    return sameNameRows.filter((other) => isIndistinguishable(values, other)).length === 1;
+    return !sameNameRows.some((other) => other !== row && isIndistinguishable(values, other));
   };
   return [
     { getKey: getAddressKey },
