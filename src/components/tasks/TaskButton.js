@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useAbortController } from '../../hooks/useAbortController';
 import { runInSlices } from '../../utils/runInSlices.mjs';
 import { Button, Row, Stack } from '../common';
@@ -24,8 +25,12 @@ export const TaskButton = ({ createTask, onComplete, progressMessage, ...buttonP
       {showsProgress && <TaskProgress label={buttonProps.label} message={progressMessage} fraction={fraction} />}
       <Row isWrapping>
         {showsProgress && <Button variant="secondary" label="Cancel" onPress={abort} />}
-        <Button {...buttonProps} onPress={runTask} isFlexible />
+        <Stack style={styles.mainButton}>
+          <Button {...buttonProps} onPress={runTask} />
+        </Stack>
       </Row>
     </Stack>
   );
 };
+
+const styles = StyleSheet.create({ mainButton: { flexGrow: 1, flexBasis: 180 } });
