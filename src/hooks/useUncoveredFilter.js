@@ -12,6 +12,6 @@ export const useUncoveredFilter = () => {
     const contractedIds = getContractedMachineIds(contracts, today);
     const matches = (machine) =>
       machine.status !== 'retired' && !contractedIds.has(machine.id) && !isUnderWarranty(machine, today);
-    return { value: 'uncovered', label: 'Uncovered', matches };
+    return { value: 'uncovered', label: 'Uncovered', matches, empty: 'Every machine in service is covered.' };
   }, [contracts, today]);
 };

@@ -6,9 +6,34 @@ import { AppIcon, AppText, Row, Stack, Touchable } from '../components/common';
 import { useStyles } from '../hooks/useTheme';
 import { RADIUS, SPACE } from '../theme/tokens';
 
+const RailTab = ({ tab: { label, icon, Badge, startsGroup }, isActive, onPress }) => {
+  const styles = useStyles(createStyles);
+  const tone = isActive ? 'primary' : 'textSecondary';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isActive}
+      onPress={onPress}
+      style={[styles.item, isActive && styles.activeItem, startsGroup && styles.groupStart]}
+    >
+      <AppIcon icon={icon} tone={tone} />
+      <AppText variant={isActive ? 'heading' : 'body'} tone={tone} style={styles.fill}>
+        {label}
+      </AppText>
+      {Badge && <Badge />}
+    </Touchable>
+  );
+};
+
+// A reloaded or linked screen opens over the first tab, which says nothing about where that screen belongs.
+const getActiveTabName = ([firstTab], { routes }) => {
+  const name = getFocusedRouteNameFromRoute(routes[0]) ?? firstTab.name;
+  return name === firstTab.name && routes.length > 1 ? null : name;
+};
+
 const SideRail = ({ tabs, state, navigation }) => {
   const styles = useStyles(createStyles);
-  const activeName = getFocusedRouteNameFromRoute(state.routes[0]) ?? tabs[0].name;
+  const activeName = getActiveTabName(tabs, state);
 
   return (
     <SafeAreaView edges={['top', 'bottom', 'left']} style={styles.rail}>
@@ -18,37 +43,30 @@ const SideRail = ({ tabs, state, navigation }) => {
           <AppText variant="title">Mendward</AppText>
         </Row>
         <Stack gap="xs" role="tablist" aria-orientation="vertical">
-          {tabs.map(({ name, label, icon }) => {
-            const isActive = name === activeName;
-            const tone = isActive ? 'primary' : 'textSecondary';
-            return (
-              <Touchable
-                key={name}
-                role="tab"
-                aria-selected={isActive}
-                onPress={() => navigation.popTo('Tabs', { screen: name })}
-                style={[styles.item, isActive && styles.activeItem]}
-              >
-                <AppIcon icon={icon} tone={tone} />
-                <AppText variant={isActive ? 'heading' : 'body'} tone={tone}>
-                  {label}
-                </AppText>
-              </Touchable>
-            );
-          })}
+          {tabs.map((tab) => (
+            <RailTab
+              key={tab.name}
+              tab={tab}
+              isActive={tab.name === activeName}
+              onPress={() => navigation.popTo('Tabs', { screen: tab.name })}
+            />
+          ))}
         </Stack>
       </ScrollView>
     </SafeAreaView>
   );
 };
 
-/** Puts the rail beside the whole stack, so that it stays in view on detail screens. */
+/**
+ * Puts the rail beside the whole stack, so that it stays in view on detail screens. A tab may have a `Badge`
+ * component, and `startsGroup` to set it apart from the tabs above.
+ */
 export const SideRailLayout = ({ hasRail, children, ...railProps }) => {
   const styles = useStyles(createStyles);
   return (
     <View style={styles.layout}>
       {hasRail && <SideRail {...railProps} />}
-      <View role="main" style={styles.main}>
+      <View role="main" style={styles.fill}>
         {children}
       </View>
     </View>
@@ -58,7 +76,7 @@ export const SideRailLayout = ({ hasRail, children, ...railProps }) => {
 const createStyles = ({ colors, tints }) =>
   StyleSheet.create({
     layout: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
-    main: { flex: 1 },
+    fill: { flex: 1 },
     rail: { width: 220, borderRightWidth: 1, borderRightColor: colors.border, backgroundColor: colors.surface },
     railContent: { gap: SPACE.md, padding: SPACE.md },
     brand: { padding: SPACE.sm },
@@ -69,5 +87,6 @@ const createStyles = ({ colors, tints }) =>
       paddingHorizontal: SPACE.md,
       borderRadius: RADIUS.control,
     },
+    groupStart: { marginTop: SPACE.md },
     activeItem: { backgroundColor: tints.primary },
   });

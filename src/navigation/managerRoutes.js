@@ -8,6 +8,7 @@ import Send from 'lucide-react-native/icons/send';
 import Settings from 'lucide-react-native/icons/settings';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Users from 'lucide-react-native/icons/users';
+import { DispatchBadge } from '../components/dispatch/DispatchBadge';
 import { AllTicketsScreen } from '../screens/manager/AllTicketsScreen';
 import { AttentionScreen } from '../screens/manager/AttentionScreen';
 import { CompanyScreen } from '../screens/manager/CompanyScreen';
@@ -39,11 +40,18 @@ import { MACHINE_SCREENS, PROFILE_TAB, REPORTS_TAB, SHARED_SCREENS } from './sha
 
 const RAIL_ONLY_TABS = [
   REPORTS_TAB,
-  { name: 'Hospitals', path: 'hospitals', label: 'Hospitals', icon: Hospital, component: HospitalsScreen },
+  {
+    name: 'Hospitals',
+    path: 'hospitals',
+    label: 'Hospitals',
+    icon: Hospital,
+    component: HospitalsScreen,
+    startsGroup: true,
+  },
   { name: 'Equipment', path: 'equipment', label: 'Equipment', icon: Stethoscope, component: EquipmentScreen },
   { name: 'Team', path: 'team', label: 'Team', icon: Users, component: TeamScreen },
   { name: 'Contracts', path: 'contracts', label: 'Contracts', icon: FileText, component: ContractsScreen },
-  { name: 'Company', path: 'company', label: 'Company', icon: Settings, component: CompanyScreen },
+  { name: 'Company', path: 'company', label: 'Company', icon: Settings, component: CompanyScreen, startsGroup: true },
   PROFILE_TAB,
 ].map((tab) => ({ ...tab, isRailOnly: true }));
 
@@ -53,7 +61,14 @@ export const MANAGER_ROUTES = {
   hasSideRail: true,
   tabs: [
     { name: 'Dashboard', path: '', label: 'Dashboard', icon: LayoutDashboard, component: DashboardScreen },
-    { name: 'Dispatch', path: 'dispatch', label: 'Dispatch', icon: Send, component: DispatchScreen },
+    {
+      name: 'Dispatch',
+      path: 'dispatch',
+      label: 'Dispatch',
+      icon: Send,
+      component: DispatchScreen,
+      Badge: DispatchBadge,
+    },
     { name: 'Tickets', path: 'tickets', label: 'Tickets', icon: ClipboardList, component: AllTicketsScreen },
     { name: 'Visits', path: 'visits', label: 'Visits', icon: CalendarDays, component: WeekScreen },
     { name: 'More', path: 'more', label: 'More', icon: Menu, component: MoreTab, isBarOnly: true },
@@ -61,6 +76,7 @@ export const MANAGER_ROUTES = {
   ],
   screens: [
     { name: 'Ticket', path: 'ticket/:id', component: ManagerTicketScreen },
+    { name: 'RelatedTickets', path: 'related-tickets', component: AllTicketsScreen },
     { name: 'Attention', path: 'attention', component: AttentionScreen },
     { name: 'Hospital', path: 'hospital/:id', component: HospitalScreen },
     { name: 'HospitalMachines', path: 'hospital/:hospitalId/machines', component: EquipmentScreen },
@@ -69,6 +85,7 @@ export const MANAGER_ROUTES = {
     { name: 'MoveMachine', path: 'machine/:id/move', component: MoveMachineScreen },
     { name: 'Models', path: 'models', component: ModelsScreen },
     { name: 'Model', path: 'model/:id', component: ModelScreen },
+    { name: 'ModelMachines', path: 'model/:modelId/machines', component: EquipmentScreen },
     { name: 'ModelForm', path: 'model-form', component: ModelFormScreen },
     { name: 'Contract', path: 'contract/:id', component: ContractScreen },
     { name: 'ContractForm', path: 'contract-form', component: ContractFormScreen },

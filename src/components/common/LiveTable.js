@@ -12,16 +12,18 @@ import { PillRow } from './Pill';
 import { Touchable } from './Touchable';
 
 /**
+ * @typedef {{ text?: string, detail?: string, detailLineCount?: number, pills?: object[] }} Cell
+ *
  * @typedef {object} Table
- * @property {{ title: string, flex: number, getCell: (row: object) => { text?, detail?, pills? } }[]} columns A
- *   screen reader gets a row as one button, so each cell must make sense without its column's title.
+ * @property {{ title: string, flex: number, getCell: (row: object) => Cell }[]} columns A screen reader gets a row as
+ *   one button, so each cell must make sense without its column's title.
  * @property {string} rowNoun The singular noun of the row count.
  * @property {(row: object) => string|null} getRouteName The screen that a row opens, with the row's `id`.
- * @property {(row: object) => string|undefined} [getTone] Tints a row.
+ * @property {(row: object) => string|undefined} [getTone] Colours a row's leading edge.
  * @property {{ width: number, render: (row: object) => object }} [action] A last column of controls.
  */
 
-const TableCell = ({ flex, isFirst, text, detail, pills }) => (
+const TableCell = ({ flex, isFirst, text, detail, detailLineCount = 1, pills }) => (
   <View style={{ flex, minWidth: 0 }}>
     {Boolean(text) && (
       <AppText variant={isFirst ? 'heading' : 'detail'} numberOfLines={2}>
@@ -29,7 +31,7 @@ const TableCell = ({ flex, isFirst, text, detail, pills }) => (
       </AppText>
     )}
     {Boolean(detail) && (
-      <AppText variant="detail" tone="textSecondary" numberOfLines={1}>
+      <AppText variant="detail" tone="textSecondary" numberOfLines={detailLineCount}>
         {detail}
       </AppText>
     )}
@@ -40,7 +42,7 @@ const TableCell = ({ flex, isFirst, text, detail, pills }) => (
 const TableRow = ({ table: { columns, action, getRouteName, getTone }, row }) => {
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
-  const { colors, tints } = useTheme();
+  const { colors } = useTheme();
   const routeName = getRouteName(row);
   const tone = getTone?.(row);
   const cells = columns.map(({ title, flex, getCell }, index) => (
@@ -48,7 +50,7 @@ const TableRow = ({ table: { columns, action, getRouteName, getTone }, row }) =>
   ));
 
   return (
-    <Row gap="none" style={[styles.row, tone && { backgroundColor: tints[tone], borderLeftColor: colors[tone] }]}>
+    <Row gap="none" style={[styles.row, tone && { borderLeftColor: colors[tone] }]}>
       {routeName ? (
         <Touchable onPress={() => navigation.navigate(routeName, { id: row.id })} style={styles.cells}>
           {cells}

@@ -3,17 +3,20 @@ import { useNavigation } from '@react-navigation/native';
 import { useToday } from '../../hooks/useToday';
 import { joinDetails } from '../../utils/format';
 import { RowCard } from '../common';
-import { PENDING_PILL } from '../tickets/ticketPills';
-import { getContractPill } from './contractText';
+import { formatVisitRate, getContractPills } from './contractText';
 
-/** `contract` needs its `hospitalName`. */
-export const ContractCard = ({ contract }) => {
+/** `contract` is a row of `useContracts`. */
+export const ContractCard = ({ contract, showsHospital }) => {
   const navigation = useNavigation();
+  const typeLabel = CONTRACT_TYPE_LABELS[contract.type];
   return (
     <RowCard
-      title={contract.hospitalName}
-      detail={joinDetails(CONTRACT_TYPE_LABELS[contract.type], formatCount(contract.machineIds.length, 'machine'))}
-      pills={[getContractPill(contract, useToday()), contract.isPending && PENDING_PILL]}
+      title={showsHospital ? contract.hospitalName : typeLabel}
+      detail={joinDetails(
+        showsHospital ? typeLabel : formatVisitRate(contract),
+        formatCount(contract.machineCount, 'machine'),
+      )}
+      pills={getContractPills(contract, useToday())}
       onPress={() => navigation.navigate('Contract', { id: contract.id })}
     />
   );

@@ -11,7 +11,7 @@ const BAR_HEIGHT = 8;
 const PAGE_SIZE = 6;
 const MEASURES = [
   { value: 'openCount', label: 'Most open' },
-  { value: 'meanResolutionHours', label: 'Slowest to resolve' },
+  { value: 'meanResolutionHours', label: 'Slowest' },
 ];
 
 const Bar = ({ share }) => {
@@ -47,7 +47,8 @@ export const HospitalBars = ({ hospitals, onShowOpen, onShowClosed }) => {
             <AppText variant="caption" tone="textSecondary">
               {joinDetails(
                 `${hospital.openCount} open`,
-                `${formatHours(hospital.meanResolutionHours)} to resolve, over ${formatCount(hospital.closedCount, 'closed ticket')}`,
+                hospital.closedCount > 0 &&
+                  `${formatHours(hospital.meanResolutionHours)} to resolve, over ${formatCount(hospital.closedCount, 'closed ticket')}`,
               )}
             </AppText>
           </Touchable>

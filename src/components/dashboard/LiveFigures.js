@@ -31,6 +31,7 @@ export const OpenTicketsHero = ({ dashboard }) => {
 };
 
 export const LiveTiles = ({ dashboard }) => {
+  const navigation = useNavigation();
   const linkTo = useDispatchLink();
   return (
     <FigureTiles
@@ -39,7 +40,7 @@ export const LiveTiles = ({ dashboard }) => {
           label: 'Active technicians',
           value: dashboard.activeTechnicianCount,
           tone: 'primary',
-          onPress: linkTo('out'),
+          onPress: () => navigation.navigate('Team', { filter: 'out' }),
         },
         { label: 'Machines down', value: dashboard.machineDownCount, tone: 'danger', onPress: linkTo('down') },
       ]}

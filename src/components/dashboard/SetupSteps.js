@@ -1,84 +1,105 @@
 import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
 import FileText from 'lucide-react-native/icons/file-text';
 import Hospital from 'lucide-react-native/icons/hospital';
 import Phone from 'lucide-react-native/icons/phone';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Users from 'lucide-react-native/icons/users';
+import { usePeople } from '../../hooks/usePeople';
 import { useOrganization, useRows } from '../../hooks/useRows';
-import { Button, RowCard, Section } from '../common';
+import { Button, PillRow, RowCard, Section } from '../common';
 
-/** The steps that a new company has left. They show until its first ticket. */
+const STEPS = [
+  {
+    name: 'hospitals',
+    icon: Hospital,
+    title: 'Add your first hospital',
+    detail: 'Its name, address and contact',
+    routeName: 'HospitalForm',
+    doneLabel: 'Hospital added',
+  },
+  {
+    name: 'machines',
+    icon: Stethoscope,
+    title: 'Add its machines',
+    detail: 'Model, serial and ward',
+    routeName: 'MachineForm',
+    doneLabel: 'Machines added',
+  },
+  {
+    name: 'team',
+    icon: Users,
+    title: 'Invite your team',
+    detail: 'Technicians and hospital staff',
+    routeName: 'Invite',
+    doneLabel: 'Team invited',
+  },
+  {
+    name: 'contracts',
+    icon: FileText,
+    title: 'Add a contract',
+    detail: 'It plans the maintenance visits',
+    routeName: 'ContractForm',
+    doneLabel: 'Contract added',
+  },
+  {
+    name: 'onCallPhone',
+    icon: Phone,
+    title: 'Set the on-call number',
+    detail: 'Staff get it with a critical ticket',
+    routeName: 'Company',
+    doneLabel: 'On-call number set',
+  },
+  {
+    name: 'labels',
+    icon: QrCode,
+    title: 'Print QR labels',
+    detail: 'Staff scan one to report a fault',
+    routeName: 'Labels',
+  },
+];
+
+/** Returns whether each step is done, by its name, or null while that is loading. */
+const useSetupProgress = () => {
+  const organization = useOrganization();
+  const sources = [useRows('hospitals'), useRows('machines'), useRows('contracts'), usePeople()];
+  if (sources.some((source) => source.isLoading)) return null;
+
+  const [hospitals, machines, contracts, people] = sources.map(({ rows }) => rows);
+  return {
+    hospitals: hospitals.length > 0,
+    machines: machines.length > 0,
+    team: ['technician', 'staff'].every((role) => people.some((person) => person.role === role)),
+    contracts: contracts.length > 0,
+    onCallPhone: Boolean(organization?.onCallPhone),
+  };
+};
+
+/** What a new company has done, and the steps that it has left. */
 export const SetupSteps = () => {
   const { navigate } = useNavigation();
-  const organization = useOrganization();
-  const sources = [
-    useRows('tickets'),
-    useRows('hospitals'),
-    useRows('machines'),
-    useRows('contracts'),
-    useRows('memberships'),
-    useRows('invites'),
-  ];
-  const [ticketCount, hospitalCount, machineCount, contractCount, memberCount, inviteCount] = sources.map(
-    ({ rows }) => rows.length,
-  );
-  if (sources.some((source) => source.isLoading) || ticketCount > 0) return null;
+  const progress = useSetupProgress();
+  if (!progress) return null;
 
-  const steps = [
-    hospitalCount === 0 && {
-      icon: Hospital,
-      title: 'Add your first hospital',
-      detail: 'Its name, address and contact',
-      routeName: 'HospitalForm',
-    },
-    machineCount === 0 && {
-      icon: Stethoscope,
-      title: 'Add its machines',
-      detail: 'Model, serial and ward',
-      routeName: 'MachineForm',
-    },
-    memberCount + inviteCount === 1 && {
-      icon: Users,
-      title: 'Invite your team',
-      detail: 'Technicians and hospital staff',
-      routeName: 'Invite',
-    },
-    contractCount === 0 && {
-      icon: FileText,
-      title: 'Add a contract',
-      detail: 'It plans the maintenance visits',
-      routeName: 'ContractForm',
-    },
-    !organization?.onCallPhone && {
-      icon: Phone,
-      title: 'Set the on-call number',
-      detail: 'Staff get it with a critical ticket',
-      routeName: 'Company',
-    },
-    { icon: QrCode, title: 'Print QR labels', detail: 'Staff scan one to report a fault', routeName: 'Labels' },
-  ].filter(Boolean);
-  const importKind = hospitalCount === 0 ? 'hospitals' : 'machines';
+  const importKind = progress.hospitals ? 'machines' : 'hospitals';
+  const importLink = !progress.machines && (
+    <Button variant="link" label={`Import ${importKind}`} onPress={() => navigate('Import', { kind: importKind })} />
+  );
+  const doneSteps = STEPS.filter(({ name }) => progress[name]);
+  const remainingSteps = STEPS.filter(({ name }) => !progress[name]);
 
   return (
-    <Section
-      title="Get set up"
-      action={
-        machineCount === 0 && (
-          <Button
-            variant="link"
-            label={`Import ${importKind}`}
-            onPress={() => navigate('Import', { kind: importKind })}
-          />
-        )
-      }
-    >
-      {steps.map(({ routeName, ...cardProps }, index) => (
+    <Section title="Get set up" action={importLink}>
+      <PillRow pills={doneSteps.map(({ doneLabel }) => ({ label: doneLabel, icon: Check, tone: 'good' }))} />
+      {remainingSteps.map(({ icon, title, detail, routeName }, index) => (
         <RowCard
           key={routeName}
+          icon={icon}
+          title={title}
+          detail={detail}
           tone={index === 0 ? 'primary' : undefined}
           onPress={() => navigate(routeName)}
-          {...cardProps}
         />
       ))}
     </Section>

@@ -6,6 +6,8 @@ import { toDateAndTime, toTimestamp } from '../../utils/localTime';
 import { AppText, DateTimeField, ToggleField } from '../common';
 import { TechnicianSheet } from './TechnicianSheet';
 
+export const getAssignLabel = (ticket) => (ticket.technicianId ? 'Hand over' : 'Assign');
+
 /** Assigns an open ticket, or hands over one that has a technician. */
 export const AssignSheet = ({ ticket: liveTicket, onClose }) => {
   // Fixed at opening: if a technician accepts meanwhile, the choice is refused instead of becoming a handover.

@@ -1,4 +1,5 @@
 import { isUnfinished, markReviewed } from '@mendward/domain';
+import { useDispatchQueue } from '../../hooks/useDispatchQueue';
 import { CommandButton, Notice } from '../common';
 
 const NOTICES = {
@@ -17,6 +18,13 @@ const NOTICES = {
 /** What on a ticket is waiting for a manager. */
 export const ReviewNotices = ({ ticket }) => (
   <>
+    {useDispatchQueue().isOrphaned(ticket) && (
+      <Notice
+        tone="warning"
+        title={`${ticket.technician.name} is no longer an active technician`}
+        message="Hand this job over."
+      />
+    )}
     {ticket.decline && isUnfinished(ticket) && (
       <Notice tone="warning" title={`${ticket.technician.name} can’t take this`} message={ticket.decline.reason} />
     )}

@@ -1,109 +1,27 @@
-import { TICKET_STATUS_LABELS } from '@mendward/domain';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useRows } from '../../hooks/useRows';
-import { formatCalendarDate } from '../../utils/format';
-import {
-  Button,
-  Chip,
-  ChipScroller,
-  ChoiceField,
-  DateField,
-  PickerSheet,
-  Sheet,
-  SheetButton,
-  toOptions,
-} from '../common';
-import { HOSPITAL_PRESENTER } from '../hospitals/hospitalPresenter';
+import X from 'lucide-react-native/icons/x';
+import { Chip, ChipScroller } from '../common';
+import { DateFilter, HospitalFilter, StatusFilter, TechnicianFilter } from './TicketFilters';
 
-const STATUSES = {
-  rows: Object.entries({ unfinished: 'Not finished', ...TICKET_STATUS_LABELS }).map(([id, displayName]) => ({
-    id,
-    displayName,
-  })),
-};
-const NAME_PRESENTER = {
-  getSearchFields: (row) => [row.displayName],
-  getCardProps: (row) => ({ title: row.displayName }),
-};
-const DATE_LABELS = { reported: 'Reported', resolved: 'Resolved' };
+const FILTERS = [
+  { Control: StatusFilter, choiceNames: ['status'] },
+  { Control: HospitalFilter, choiceNames: ['hospitalId'] },
+  { Control: TechnicianFilter, choiceNames: ['technicianId'] },
+  { Control: DateFilter, choiceNames: ['from', 'to'] },
+];
 
-const FilterChip = (chipProps) => <SheetButton control={Chip} role="button" icon={ChevronDown} {...chipProps} />;
+/** Edits the choices that `getTicketFilters` takes. Filters in use come first, so that a phone shows them. */
+export const TicketFilterBar = ({ choices, onChange, onClear }) => {
+  const activeFilters = FILTERS.filter(({ choiceNames }) => choiceNames.some((name) => choices[name]));
+  const otherFilters = FILTERS.filter((filter) => !activeFilters.includes(filter));
 
-const PickerFilter = ({ title, source, presenter = NAME_PRESENTER, value, onChange }) => {
-  const selectedRow = source.rows.find((row) => row.id === value);
-  const clearAction = { label: `Any ${title.toLowerCase()}`, onPress: () => onChange(undefined) };
   return (
-    <FilterChip
-      label={selectedRow ? presenter.getCardProps(selectedRow).title : title}
-      isSelected={Boolean(value)}
-      renderSheet={(onClose) => (
-        <PickerSheet
-          title={title}
-          source={source}
-          presenter={presenter}
-          action={clearAction}
-          onSelect={(row) => onChange(row.id)}
-          onClose={onClose}
-        />
+    <ChipScroller key={activeFilters.length}>
+      {activeFilters.length > 0 && (
+        <Chip role="button" icon={X} label="Clear" aria-label="Clear filters" onPress={onClear} />
       )}
-    />
-  );
-};
-
-const DateFilter = ({ dateOf = 'reported', from, to, onChange }) => {
-  const rangeText = [from && `from ${formatCalendarDate(from)}`, to && `to ${formatCalendarDate(to)}`]
-    .filter(Boolean)
-    .join(' ');
-  const renderSheet = (onClose) => (
-    <Sheet title="Dates" onClose={onClose}>
-      <ChoiceField
-        label="Day that the ticket was"
-        options={toOptions(DATE_LABELS)}
-        value={dateOf}
-        onChange={(value) => onChange({ dateOf: value })}
-      />
-      <DateField label="From" isOptional value={from} onChange={(date) => onChange({ from: date ?? undefined })} />
-      <DateField label="To" isOptional value={to} onChange={(date) => onChange({ to: date ?? undefined })} />
-      <Button label="Done" onPress={onClose} />
-    </Sheet>
-  );
-  return (
-    <FilterChip
-      label={rangeText ? `${DATE_LABELS[dateOf]} ${rangeText}` : 'Dates'}
-      isSelected={rangeText !== ''}
-      renderSheet={renderSheet}
-    />
-  );
-};
-
-/** Edits the choices that `getTicketFilters` takes. `onChange` receives only those that changed. */
-export const TicketFilterBar = ({ choices, onChange }) => {
-  const hospitals = useRows('hospitals');
-  const members = useRows('memberships');
-  const technicians = { ...members, rows: members.rows.filter((member) => member.role === 'technician') };
-
-  return (
-    <ChipScroller>
-      <PickerFilter
-        title="Status"
-        source={STATUSES}
-        value={choices.status}
-        onChange={(status) => onChange({ status })}
-      />
-      <PickerFilter
-        title="Hospital"
-        source={hospitals}
-        presenter={HOSPITAL_PRESENTER}
-        value={choices.hospitalId}
-        onChange={(hospitalId) => onChange({ hospitalId })}
-      />
-      <PickerFilter
-        title="Technician"
-        source={technicians}
-        value={choices.technicianId}
-        onChange={(technicianId) => onChange({ technicianId })}
-      />
-      <DateFilter {...choices} onChange={onChange} />
+      {[...activeFilters, ...otherFilters].map(({ Control, choiceNames }) => (
+        <Control key={choiceNames[0]} choices={choices} onChange={onChange} />
+      ))}
     </ChipScroller>
   );
 };

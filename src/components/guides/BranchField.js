@@ -20,7 +20,7 @@ export const BranchField = ({ editor, step, branch, error }) => {
     <SelectField
       label={`“${BRANCH_LABELS[branch]}” leads to`}
       placeholder="Choose a step"
-      empty="No other step matches."
+      empty="There is no other step yet."
       source={{ rows: otherSteps }}
       presenter={STEP_PRESENTER}
       action={editor.canAddStep && { icon: Plus, label: 'A new step', onPress: addLinkedStep }}

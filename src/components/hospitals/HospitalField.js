@@ -6,7 +6,7 @@ export const HospitalField = (fieldProps) => (
   <SelectField
     label="Hospital"
     placeholder="Choose a hospital"
-    empty="No hospital matches. You can add one under Hospitals."
+    empty="There is no hospital yet. You can add one under Hospitals."
     source={useRows('hospitals')}
     presenter={HOSPITAL_PRESENTER}
     {...fieldProps}

@@ -2,8 +2,15 @@ import { isManager, ROLE_LABELS } from '@mendward/domain';
 import { useFieldValue } from '../../hooks/useCommandForm';
 import { useMember } from '../../hooks/useSession';
 import { ChoiceField, FormField, toOptions } from '../common';
-import { HospitalField } from '../hospitals/HospitalField';
+import { HospitalFormField } from '../hospitals/HospitalFormField';
 import { RegionsField } from './RegionsField';
+
+const ROLE_HINTS = {
+  staff: 'Reports faults and follows them, at one hospital only.',
+  technician: 'Takes jobs and files service reports.',
+  manager: 'Dispatches, and sees and edits every hospital.',
+  admin: 'A manager who can also add and change managers and admins.',
+};
 
 /** The role, and the hospital or regions that go with it. */
 export const AccessFields = ({ form }) => {
@@ -13,10 +20,15 @@ export const AccessFields = ({ form }) => {
 
   return (
     <>
-      <FormField form={form} name="role" control={ChoiceField} label="Role" options={roleOptions} />
-      {role === 'staff' && (
-        <FormField form={form} name="hospitalId" control={HospitalField} hint="They see this hospital only." />
-      )}
+      <FormField
+        form={form}
+        name="role"
+        control={ChoiceField}
+        label="Role"
+        hint={ROLE_HINTS[role]}
+        options={roleOptions}
+      />
+      {role === 'staff' && <HospitalFormField form={form} />}
       {role === 'technician' && <FormField form={form} name="regionNames" control={RegionsField} />}
     </>
   );

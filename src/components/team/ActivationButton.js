@@ -1,13 +1,12 @@
-import { formatCount, handOverTicket, isUnfinished, LAST_ADMIN, setMemberActive } from '@mendward/domain';
+import { formatCount, handOverTicket, LAST_ADMIN, setMemberActive } from '@mendward/domain';
 import { useRows } from '../../hooks/useRows';
 import { useSendCommand } from '../../hooks/useSession';
 import { AppText, Button, ConfirmButton, SheetButton } from '../common';
 import { TechnicianSheet } from '../dispatch/TechnicianSheet';
 
-/** Deactivates or reactivates a member. A technician's jobs can be handed over in the same step. */
-export const ActivationButton = ({ member }) => {
+/** Deactivates or reactivates a member. Their unfinished `jobs` can be handed over in the same step. */
+export const ActivationButton = ({ member, jobs }) => {
   const send = useSendCommand();
-  const jobs = useRows('tickets').rows.filter((ticket) => ticket.technicianId === member.id && isUnfinished(ticket));
   const hasOtherAdmin = useRows('memberships').rows.some(
     ({ id, role, active }) => id !== member.id && role === 'admin' && active,
   );

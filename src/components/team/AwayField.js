@@ -1,4 +1,4 @@
-import { setAwayUntil } from '@mendward/domain';
+import { isAway, setAwayUntil } from '@mendward/domain';
 import Plane from 'lucide-react-native/icons/plane';
 import { useCommandForm } from '../../hooks/useCommandForm';
 import { useRow } from '../../hooks/useRows';
@@ -26,15 +26,15 @@ const AwaySheet = ({ awayUntil, onClose }) => {
 
 export const AwayField = () => {
   const member = useMember();
-  const { awayUntil } = useRow('memberships', member.id).row ?? member;
-  const isAway = useToday() <= (awayUntil ?? '');
+  const membership = useRow('memberships', member.id).row ?? member;
+  const awayUntil = isAway(membership, useToday()) ? membership.awayUntil : null;
   return (
     <SheetButton
       control={RowCard}
       icon={Plane}
       title="Away until"
-      detail={isAway ? formatCalendarDate(awayUntil) : 'You are shown as working'}
-      renderSheet={(onClose) => <AwaySheet awayUntil={isAway ? awayUntil : null} onClose={onClose} />}
+      detail={awayUntil ? formatCalendarDate(awayUntil) : 'You are shown as working'}
+      renderSheet={(onClose) => <AwaySheet awayUntil={awayUntil} onClose={onClose} />}
     />
   );
 };

@@ -1,15 +1,9 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { LiveList, Page } from '../../components/common';
-import { AttentionCard } from '../../components/dashboard/AttentionCard';
+import { ATTENTION_LIST_PROPS } from '../../components/dashboard/AttentionSection';
 import { useAttentionItems } from '../../hooks/useDashboard';
 
 export const AttentionScreen = () => (
   <Page title="Needs attention" isList>
-    <LiveList
-      source={useAttentionItems()}
-      empty="Nothing needs you right now."
-      emptyIcon={CircleCheck}
-      renderRow={(item) => <AttentionCard item={item} />}
-    />
+    <LiveList source={useAttentionItems()} {...ATTENTION_LIST_PROPS} />
   </Page>
 );

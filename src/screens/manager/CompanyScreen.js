@@ -1,6 +1,7 @@
 import { updateOrganization } from '@mendward/domain';
+import { useStore } from '@tanstack/react-form';
 import { timeZonesNames } from '@vvo/tzdb';
-import { Button, ChoiceField, DetailPage, FormField, Page, SelectField } from '../../components/common';
+import { AppText, Button, ChoiceField, DetailPage, FormField, Page, SelectField } from '../../components/common';
 import { useCommandForm } from '../../hooks/useCommandForm';
 import { useMember } from '../../hooks/useSession';
 
@@ -17,16 +18,25 @@ const TIME_ZONE_PRESENTER = {
   getCardProps: (zone) => ({ title: formatTimeZone(zone) }),
 };
 
-const CompanyForm = ({ organization, navigation }) => {
+const CompanyForm = ({ settings }) => {
   const { form, submit } = useCommandForm({
     definition: updateOrganization,
-    defaultValues: organization,
-    onSent: () => navigation.goBack(),
+    defaultValues: settings,
+    onSent: () => form.reset(),
   });
-  const timeZones = [...new Set([organization.timeZone, ...timeZonesNames])].map((id) => ({ id }));
+  const timeZones = [...new Set([settings.timeZone, ...timeZonesNames])].map((id) => ({ id }));
+  const isSaved = useStore(form.store, (state) => state.isDefaultValue);
 
+  const footer = (
+    <>
+      <AppText variant="label" tone={isSaved ? 'textSecondary' : 'warning'} role="status" isCentered>
+        {isSaved ? 'These settings are saved.' : 'You have unsaved changes.'}
+      </AppText>
+      {!isSaved && <Button label="Save settings" onPress={submit} />}
+    </>
+  );
   return (
-    <Page title="Company" footer={<Button label="Save settings" onPress={submit} />}>
+    <Page title="Company" footer={footer}>
       <FormField form={form} name="name" label="Company name" kind="name" />
       <FormField
         form={form}
@@ -56,8 +66,14 @@ const CompanyForm = ({ organization, navigation }) => {
   );
 };
 
-export const CompanyScreen = ({ navigation }) => (
+// The key restarts the form from the saved settings whenever they change.
+const renderForm = ({ name, onCallPhone, timeZone, trafficFactor }) => {
+  const settings = { name, onCallPhone, timeZone, trafficFactor };
+  return <CompanyForm key={JSON.stringify(settings)} settings={settings} />;
+};
+
+export const CompanyScreen = () => (
   <DetailPage title="Company" collection="organizations" id={useMember().orgId}>
-    {(organization) => <CompanyForm key={organization.updatedAt} organization={organization} navigation={navigation} />}
+    {renderForm}
   </DetailPage>
 );

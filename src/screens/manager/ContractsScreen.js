@@ -1,53 +1,55 @@
-import { CONTRACT_TYPE_LABELS, isContractActive, isContractEndingSoon } from '@mendward/domain';
+import { CONTRACT_TYPE_LABELS, formatCount, isContractActive, isContractEndingSoon } from '@mendward/domain';
 import FileText from 'lucide-react-native/icons/file-text';
-import Plus from 'lucide-react-native/icons/plus';
-import { useMemo } from 'react';
-import { IconButton, ListPage } from '../../components/common';
 import { ContractCard } from '../../components/contracts/ContractCard';
-import { MachineCard } from '../../components/machines/MachineCard';
-import { MACHINE_PRESENTER } from '../../components/machines/machinePresenters';
+import { formatVisitRate, getContractPills } from '../../components/contracts/contractText';
+import { DirectoryPage } from '../../components/directory/DirectoryPage';
+import { getMachineListProps } from '../../components/directory/machineList';
+import { useContracts } from '../../hooks/useContracts';
 import { useRows, useRowsById } from '../../hooks/useRows';
 import { useToday } from '../../hooks/useToday';
 import { useUncoveredFilter } from '../../hooks/useUncoveredFilter';
 
-const getSearchFields = (contract) => [contract.hospitalName, CONTRACT_TYPE_LABELS[contract.type]];
+const getSearchFields = (contract) => [contract.hospitalName, CONTRACT_TYPE_LABELS[contract.type], contract.startDate];
+
+const createTable = (today) => ({
+  rowNoun: 'contract',
+  getRouteName: () => 'Contract',
+  columns: [
+    { title: 'Hospital', flex: 5, getCell: ({ hospitalName }) => ({ text: hospitalName }) },
+    { title: 'Type', flex: 3, getCell: ({ type }) => ({ text: CONTRACT_TYPE_LABELS[type] }) },
+    { title: 'Covers', flex: 2, getCell: ({ machineCount }) => ({ text: formatCount(machineCount, 'machine') }) },
+    { title: 'Maintenance', flex: 2, getCell: (contract) => ({ text: formatVisitRate(contract) }) },
+    { title: 'Status', flex: 3, getCell: (contract) => ({ pills: getContractPills(contract, today) }) },
+  ],
+});
 
 export const ContractsScreen = ({ navigation, route }) => {
   const today = useToday();
-  const contracts = useRows('contracts');
-  const machines = useRows('machines');
-  const hospitalsById = useRowsById('hospitals');
-  const rows = useMemo(
-    () =>
-      contracts.rows.map((contract) => ({ ...contract, hospitalName: hospitalsById.get(contract.hospitalId)?.name })),
-    [contracts.rows, hospitalsById],
-  );
-
   const filters = [
     { value: 'all', label: 'All' },
-    { value: 'ending', label: 'Ends within 60 days', matches: (contract) => isContractEndingSoon(contract, today) },
-    { ...useUncoveredFilter(), label: 'Uncovered machines' },
     { value: 'active', label: 'Active', matches: (contract) => isContractActive(contract, today) },
+    {
+      value: 'ending',
+      label: 'Ends within 60 days',
+      matches: (contract) => isContractEndingSoon(contract, today),
+      empty: 'No contract ends within 60 days.',
+    },
+    { ...useUncoveredFilter(), label: 'Uncovered machines' },
   ];
   const contractList = {
-    source: { ...contracts, rows },
+    source: useContracts(),
     searchLabel: 'Hospital or type',
     getSearchFields,
-    renderRow: (contract) => <ContractCard contract={contract} />,
+    table: createTable(today),
+    renderRow: (contract) => <ContractCard contract={contract} showsHospital />,
   };
-  const machineList = {
-    source: machines,
-    searchLabel: 'Name, serial, tag or ward',
-    getSearchFields: MACHINE_PRESENTER.getSearchFields,
-    renderRow: (machine) => (
-      <MachineCard machine={machine} hospitalName={hospitalsById.get(machine.hospitalId)?.name} />
-    ),
-  };
+  const machineList = { source: useRows('machines'), ...getMachineListProps(useRowsById('hospitals')) };
 
   return (
-    <ListPage
+    <DirectoryPage
       title="Contracts"
-      actions={<IconButton icon={Plus} label="Add contract" onPress={() => navigation.navigate('ContractForm')} />}
+      rowNoun="contract"
+      onAdd={() => navigation.navigate('ContractForm')}
       filters={filters}
       empty="Add a contract to record what is covered and plan its maintenance visits."
       emptyIcon={FileText}

@@ -1,4 +1,4 @@
-import { Columns, SourceState } from '../../components/common';
+import { Columns, SourceState, Stack } from '../../components/common';
 import { AttentionSection } from '../../components/dashboard/AttentionSection';
 import { LiveTiles, OpenTicketsHero } from '../../components/dashboard/LiveFigures';
 import { PeriodFigures } from '../../components/dashboard/PeriodFigures';
@@ -7,29 +7,35 @@ import { HomePage } from '../../components/notifications/HomePage';
 import { useDashboard } from '../../hooks/useDashboard';
 import { useIsWide } from '../../hooks/useTheme';
 
-export const DashboardScreen = () => {
+const DashboardContent = () => {
   const dashboard = useDashboard();
-  const actions = (
-    <>
-      <OpenTicketsHero dashboard={dashboard} />
-      <SetupSteps />
-      <AttentionSection maxCount={useIsWide() ? 8 : 3} />
-    </>
-  );
-  const figures = (
-    <>
-      <LiveTiles dashboard={dashboard} />
-      <PeriodFigures dashboard={dashboard} />
-    </>
-  );
+  const isWide = useIsWide();
+  if (dashboard.tickets.isLoading) return <SourceState source={dashboard.tickets} />;
 
-  return (
-    <HomePage isWide>
-      {dashboard.tickets.isLoading ? (
-        <SourceState source={dashboard.tickets} />
-      ) : (
-        <Columns start={actions} end={figures} />
-      )}
-    </HomePage>
+  const hero = <OpenTicketsHero dashboard={dashboard} />;
+  // The standing queries include the latest tickets of any status, so none means that there has never been one.
+  if (dashboard.tickets.rows.length === 0)
+    return (
+      <>
+        {hero}
+        <SetupSteps />
+      </>
+    );
+
+  const present = (
+    <>
+      <Stack gap="sm">
+        {hero}
+        <LiveTiles dashboard={dashboard} />
+      </Stack>
+      <AttentionSection maxCount={isWide ? 8 : 3} />
+    </>
   );
+  return <Columns start={present} end={<PeriodFigures dashboard={dashboard} />} />;
 };
+
+export const DashboardScreen = () => (
+  <HomePage isWide>
+    <DashboardContent />
+  </HomePage>
+);

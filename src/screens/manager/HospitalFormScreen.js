@@ -1,20 +1,23 @@
 import { hospitalFormSchema, saveHospital } from '@mendward/domain';
-import { Button, DiscardGuard, EditPage, FormField, Page } from '../../components/common';
+import { Button, Columns, DiscardGuard, EditPage, FormField, Page } from '../../components/common';
 import { PositionField } from '../../components/hospitals/PositionField';
+import { RegionField } from '../../components/hospitals/RegionField';
+import { useReturnWithRow } from '../../hooks/useAddedRow';
 import { useCommandForm } from '../../hooks/useCommandForm';
+import { useDuplicateCheck } from '../../hooks/useDuplicateCheck';
 import { createId } from '../../utils/createId';
 import { formatPosition } from '../../utils/format';
 
 const EMPTY_HOSPITAL = { name: '', address: '', position: '', regionName: '', contactName: '', contactPhone: '' };
 
-const HospitalForm = ({ hospital, navigation }) => {
+const HospitalForm = ({ hospital }) => {
   const { form, submit } = useCommandForm({
     definition: saveHospital,
-    schema: hospitalFormSchema,
+    schema: useDuplicateCheck('hospitals', hospitalFormSchema),
     draftKey: hospital ? null : 'hospital',
     defaultValues: hospital ? { ...hospital, position: formatPosition(hospital) } : EMPTY_HOSPITAL,
     toInput: (values) => ({ id: createId(), ...values }),
-    onSent: () => navigation.goBack(),
+    onSent: useReturnWithRow(),
   });
 
   return (
@@ -24,23 +27,21 @@ const HospitalForm = ({ hospital, navigation }) => {
     >
       <FormField form={form} name="name" label="Name" kind="name" />
       <FormField form={form} name="address" label="Address" />
-      <FormField form={form} name="position" control={PositionField} />
-      <FormField
-        form={form}
-        name="regionName"
-        label="Region"
-        kind="name"
-        hint="Its tickets are offered to this region’s technicians. Leave it empty to offer them to all."
+      <Columns
+        start={<FormField form={form} name="position" control={PositionField} />}
+        end={<FormField form={form} name="regionName" control={RegionField} />}
       />
-      <FormField form={form} name="contactName" label="Contact name" kind="name" />
-      <FormField form={form} name="contactPhone" label="Contact phone" kind="phone" />
+      <Columns
+        start={<FormField form={form} name="contactName" label="Contact name" kind="name" />}
+        end={<FormField form={form} name="contactPhone" label="Contact phone" kind="phone" />}
+      />
       {hospital && <DiscardGuard form={form} />}
     </Page>
   );
 };
 
-export const HospitalFormScreen = ({ navigation }) => (
+export const HospitalFormScreen = () => (
   <EditPage title="Hospital" collection="hospitals">
-    {(hospital) => <HospitalForm hospital={hospital} navigation={navigation} />}
+    {(hospital) => <HospitalForm hospital={hospital} />}
   </EditPage>
 );

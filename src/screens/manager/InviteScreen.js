@@ -2,14 +2,25 @@ import { inviteMember } from '@mendward/domain';
 import { Button, FormField, Page } from '../../components/common';
 import { AccessFields } from '../../components/team/AccessFields';
 import { useCommandForm } from '../../hooks/useCommandForm';
+import { useDuplicateCheck } from '../../hooks/useDuplicateCheck';
+import { useOnlyHospitalId } from '../../hooks/useOnlyHospitalId';
 import { createId } from '../../utils/createId';
 
 export const InviteScreen = ({ navigation, route }) => {
-  const hospitalId = route.params?.hospitalId ?? null;
+  const { hospitalId, role } = route.params ?? {};
+  const onlyHospitalId = useOnlyHospitalId();
   const { form, submit } = useCommandForm({
     definition: inviteMember,
-    draftKey: `invite:${hospitalId ?? ''}`,
-    defaultValues: { email: '', displayName: '', phone: '', role: 'staff', hospitalId, regionNames: [] },
+    schema: useDuplicateCheck('invites', useDuplicateCheck('memberships', inviteMember.schema)),
+    draftKey: `invite:${hospitalId ?? role ?? ''}`,
+    defaultValues: {
+      email: '',
+      displayName: '',
+      phone: '',
+      role: role ?? 'staff',
+      hospitalId: hospitalId ?? onlyHospitalId,
+      regionNames: [],
+    },
     toInput: (values) => ({ ...values, id: createId() }),
     onSent: () => navigation.goBack(),
   });

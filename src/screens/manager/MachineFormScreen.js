@@ -1,15 +1,26 @@
 import { saveMachine } from '@mendward/domain';
 import Plus from 'lucide-react-native/icons/plus';
-import { useEffect } from 'react';
-import { Button, DateField, DiscardGuard, EditPage, FormField, Page, SelectField } from '../../components/common';
-import { HospitalField } from '../../components/hospitals/HospitalField';
+import {
+  Button,
+  Columns,
+  DateField,
+  DiscardGuard,
+  EditPage,
+  FormField,
+  Notice,
+  Page,
+  SelectField,
+} from '../../components/common';
+import { HospitalFormField } from '../../components/hospitals/HospitalFormField';
 import { MODEL_PRESENTER } from '../../components/machines/machinePresenters';
+import { useAddRowForField } from '../../hooks/useAddedRow';
 import { useCommandForm } from '../../hooks/useCommandForm';
-import { useRows } from '../../hooks/useRows';
+import { useDuplicateCheck } from '../../hooks/useDuplicateCheck';
+import { useOnlyHospitalId } from '../../hooks/useOnlyHospitalId';
+import { useRows, useRowsById } from '../../hooks/useRows';
 import { createId } from '../../utils/createId';
 
 const EMPTY_MACHINE = {
-  modelId: '',
   serial: '',
   location: '',
   assetTag: '',
@@ -18,61 +29,77 @@ const EMPTY_MACHINE = {
   warrantyEnd: null,
 };
 
-const MachineForm = ({ machine, navigation, hospitalId = '', addedModelId }) => {
+const MachineForm = ({ machine, navigation, hospitalId, modelId }) => {
   const models = useRows('machineModels');
+  const hospital = useRowsById('hospitals').get(machine?.hospitalId);
+  const onlyHospitalId = useOnlyHospitalId();
   const { form, submit } = useCommandForm({
     definition: saveMachine,
-    draftKey: machine ? null : `machine:${hospitalId}`,
-    defaultValues: machine ?? { ...EMPTY_MACHINE, hospitalId },
+    schema: useDuplicateCheck('machines', saveMachine.schema),
+    draftKey: machine ? null : `machine:${hospitalId ?? modelId ?? ''}`,
+    defaultValues: machine ?? {
+      ...EMPTY_MACHINE,
+      hospitalId: hospitalId ?? onlyHospitalId ?? '',
+      modelId: modelId ?? '',
+    },
     toInput: (values) => ({ id: createId(), ...values }),
     onSent: () => navigation.goBack(),
   });
+  const addModel = useAddRowForField(form, 'modelId', 'ModelForm');
 
-  useEffect(() => {
-    if (addedModelId) form.setFieldValue('modelId', addedModelId);
-  }, [form, addedModelId]);
-
-  const addModelAction = { label: 'Add a model', icon: Plus, onPress: () => navigation.navigate('ModelForm') };
   return (
-    <Page title={machine ? 'Edit machine' : 'Add a machine'} footer={<Button label="Save machine" onPress={submit} />}>
-      {!machine && <FormField form={form} name="hospitalId" control={HospitalField} />}
+    <Page
+      eyebrow={hospital?.name}
+      title={machine ? 'Edit machine' : 'Add a machine'}
+      footer={<Button label="Save machine" onPress={submit} />}
+    >
+      {machine?.isProvisional && (
+        <Notice
+          title={`Reported as “${machine.name}”`}
+          message="It was not on your list. Choose its model to complete it."
+        />
+      )}
+      {!machine && <HospitalFormField form={form} />}
       <FormField
         form={form}
         name="modelId"
         control={SelectField}
         label="Model"
         placeholder="Choose a model"
-        empty="No model matches. Add it above."
+        empty="There is no model to choose yet."
         source={models}
         presenter={MODEL_PRESENTER}
-        action={addModelAction}
+        action={{ label: 'Add a model', icon: Plus, onPress: addModel }}
       />
-      <FormField form={form} name="serial" label="Serial number" kind="code" />
-      <FormField form={form} name="location" label="Ward or room" />
-      <FormField form={form} name="assetTag" label="Asset tag" kind="code" />
-      <FormField
-        form={form}
-        name="udi"
-        label="UDI"
-        kind="code"
-        hint="The unique device identifier, as printed under the maker’s barcode."
+      <Columns
+        start={<FormField form={form} name="serial" label="Serial number" kind="code" />}
+        end={<FormField form={form} name="location" label="Ward or room" />}
       />
-      <FormField form={form} name="installedAt" control={DateField} label="Installed" isOptional />
-      <FormField form={form} name="warrantyEnd" control={DateField} label="Warranty end" isOptional />
+      <Columns
+        start={<FormField form={form} name="assetTag" label="Asset tag" kind="code" />}
+        end={
+          <FormField
+            form={form}
+            name="udi"
+            label="UDI"
+            kind="code"
+            hint="The unique device identifier, as printed under the maker’s barcode."
+          />
+        }
+      />
+      <Columns
+        start={<FormField form={form} name="installedAt" control={DateField} label="Installed" isOptional />}
+        end={<FormField form={form} name="warrantyEnd" control={DateField} label="Warranty end" isOptional />}
+      />
       {machine && <DiscardGuard form={form} />}
     </Page>
   );
 };
 
-export const MachineFormScreen = ({ navigation, route }) => (
+export const MachineFormScreen = ({ navigation, route: { params = {} } }) => (
   <EditPage title="Machine" collection="machines">
     {(machine) => (
-      <MachineForm
-        machine={machine}
-        navigation={navigation}
-        hospitalId={route.params?.hospitalId}
-        addedModelId={route.params?.addedModelId}
-      />
+      <MachineForm machine={machine} navigation={navigation} hospitalId={params.hospitalId} modelId={params.modelId} />
     )}
   </EditPage>
 );

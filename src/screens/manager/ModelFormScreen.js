@@ -1,35 +1,37 @@
 import { saveModel } from '@mendward/domain';
 import { Button, DiscardGuard, EditPage, FormField, Page } from '../../components/common';
+import { useReturnWithRow } from '../../hooks/useAddedRow';
 import { useCommandForm } from '../../hooks/useCommandForm';
+import { useDuplicateCheck } from '../../hooks/useDuplicateCheck';
 import { createId } from '../../utils/createId';
 
-const ModelForm = ({ model, navigation }) => {
-  const returnWithModel = ({ id }) => {
-    const previousRoute = navigation.getState().routes.at(-2);
-    if (previousRoute.name === 'MachineForm')
-      navigation.popTo('MachineForm', { ...previousRoute.params, addedModelId: id });
-    else navigation.goBack();
-  };
+const ModelForm = ({ model }) => {
   const { form, submit } = useCommandForm({
     definition: saveModel,
+    schema: useDuplicateCheck('machineModels', saveModel.schema),
     draftKey: model ? null : 'model',
     defaultValues: model ?? { manufacturer: '', modelName: '', kind: '' },
     toInput: (values) => ({ id: createId(), ...values }),
-    onSent: returnWithModel,
+    onSent: useReturnWithRow(),
   });
 
   return (
     <Page title={model ? 'Edit model' : 'Add a model'} footer={<Button label="Save model" onPress={submit} />}>
       <FormField form={form} name="manufacturer" label="Manufacturer" kind="name" />
       <FormField form={form} name="modelName" label="Model name" kind="name" />
-      <FormField form={form} name="kind" label="Kind of device" placeholder="Infusion pump" />
+      <FormField
+        form={form}
+        name="kind"
+        label="Kind of device"
+        hint="What staff call it, such as infusion pump or ventilator."
+      />
       {model && <DiscardGuard form={form} />}
     </Page>
   );
 };
 
-export const ModelFormScreen = ({ navigation }) => (
+export const ModelFormScreen = () => (
   <EditPage title="Model" collection="machineModels">
-    {(model) => <ModelForm model={model} navigation={navigation} />}
+    {(model) => <ModelForm model={model} />}
   </EditPage>
 );

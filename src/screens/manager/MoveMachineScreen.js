@@ -1,11 +1,13 @@
 import { hasUnfinishedTickets, MACHINE_HAS_OPEN_TICKETS, moveMachine } from '@mendward/domain';
 import { Button, DetailPage, FormField, Notice, Page } from '../../components/common';
-import { HospitalField } from '../../components/hospitals/HospitalField';
+import { HospitalFormField } from '../../components/hospitals/HospitalFormField';
 import { useCommandForm } from '../../hooks/useCommandForm';
+import { useRows } from '../../hooks/useRows';
 import { createId } from '../../utils/createId';
 
 const MoveForm = ({ machine, navigation }) => {
   const isBlocked = hasUnfinishedTickets(machine);
+  const hospitals = useRows('hospitals');
   const { form, submit } = useCommandForm({
     definition: moveMachine,
     defaultValues: { id: machine.id, hospitalId: '', location: '' },
@@ -25,10 +27,9 @@ const MoveForm = ({ machine, navigation }) => {
       {isBlocked && (
         <Notice tone="warning" title="It cannot move yet" message={MACHINE_HAS_OPEN_TICKETS.refusal.message} />
       )}
-      <FormField
+      <HospitalFormField
         form={form}
-        name="hospitalId"
-        control={HospitalField}
+        source={{ ...hospitals, rows: hospitals.rows.filter(({ id }) => id !== machine.hospitalId) }}
         hint="Its label keeps working. Its history and contracts stay with the old hospital."
       />
       <FormField form={form} name="location" label="Ward or room" />
@@ -37,7 +38,7 @@ const MoveForm = ({ machine, navigation }) => {
 };
 
 export const MoveMachineScreen = ({ navigation, route }) => (
-  <DetailPage title="Move machine" collection="machines" id={route.params.id}>
+  <DetailPage title="Move machine" collection="machines" id={route.params.id} hidesArchived>
     {(machine) => <MoveForm machine={machine} navigation={navigation} />}
   </DetailPage>
 );

@@ -1,0 +1,25 @@
+import { canManageRole, resendInvite, withdrawInvite } from '@mendward/domain';
+import { useMember, useSendCommand } from '../../hooks/useSession';
+import { CommandButton, ConfirmButton, Row } from '../common';
+
+export const InviteActions = ({ invite }) => {
+  const send = useSendCommand();
+  const member = useMember();
+  const { id } = invite;
+  if (!canManageRole(member, invite)) return null;
+
+  // The key closes the confirmation if a list reuses this row for another invitation.
+  return (
+    <Row key={id}>
+      <CommandButton variant="link" label="Resend" definition={resendInvite} payload={{ id }} />
+      <ConfirmButton
+        variant="link"
+        label="Withdraw"
+        title="Withdraw the invitation?"
+        message={`${invite.displayName} can no longer join with it.`}
+        confirmLabel="Yes, withdraw it"
+        onConfirm={() => send(withdrawInvite, { id })}
+      />
+    </Row>
+  );
+};
