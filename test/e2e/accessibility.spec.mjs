@@ -1,9 +1,39 @@
-import AxeBuilder from '@axe-core/playwright';
-import { assignVisit } from '@mendward/domain';
+import { randomUUID } from 'node:crypto';
+import { assignVisit, inviteMember } from '@mendward/domain';
 import { addDemoGuides } from '../../dev/demo/guides.mjs';
+import { createAuditor } from '../support/axe.mjs';
+import { DESK_VIEWPORT, PHONE_VIEWPORT } from '../support/device.mjs';
 import { createEmulatorCompany } from '../support/emulatorServices.mjs';
 import { listRoutePatterns, listScreenPaths, openScreen } from '../support/screens.mjs';
 import { expect, test } from './fixtures.mjs';
+import { signOut, tapEach, uploadPhoto } from './steps.mjs';
+
+// Sheets then open without an animation.
+const CONTEXT_OPTIONS = { reducedMotion: 'reduce' };
+// The side rail is on each of these, and each has a layout of its own at a desk.
+const DESK_PATHS = ['', 'dispatch', 'tickets', 'visits', 'hospitals', 'equipment', 'team', 'contracts'];
+
+/** Returns one sheet or modal of each kind by role, as the path of a screen and the button that opens it. */
+const listDialogs = ({ ticketId, resolvedTicketId, modelId, contractId, visitId }) => ({
+  staff: [
+    ['new-ticket', /^Machine:/],
+    [`ticket/${resolvedTicketId}`, 'Still broken'],
+    [`ticket/${resolvedTicketId}`, 'Open Photo 1'],
+  ],
+  technician: [
+    ['profile', /^Away until/],
+    [`ticket/${ticketId}/report`, 'Sign'],
+  ],
+  manager: [
+    [`ticket/${ticketId}`, 'Hand over'],
+    [`ticket/${ticketId}`, 'Change priority'],
+    ['tickets', 'Dates'],
+    [`visit/${visitId}`, 'Move'],
+    [`guide/${modelId}`, 'Preview'],
+    [`contract/${contractId}`, 'Delete contract'],
+    [`contract-form?id=${contractId}`, '1 machine chosen'],
+  ],
+});
 
 const addRowsForEveryScreen = async (company) => {
   const { nurse, technician, manager, machine, model, hospital } = company;
@@ -19,6 +49,8 @@ const addRowsForEveryScreen = async (company) => {
   await company.send(manager, assignVisit, { visitId: visit.id, technicianId: technician.id });
 
   const [report] = await company.findRows('reports');
+  const [reportPhoto] = await company.findRows('attachments');
+  await uploadPhoto(company, technician, reportPhoto.id);
   const ids = {
     ticketId: ticket.id,
     resolvedTicketId: resolvedTicket.id,
@@ -30,19 +62,32 @@ const addRowsForEveryScreen = async (company) => {
     visitId: visit.id,
     memberId: technician.id,
   };
-  return { pathsByRole: listScreenPaths(ids) };
+  return { pathsByRole: listScreenPaths(ids), dialogsByRole: listDialogs(ids) };
 };
 
-const findSeriousViolations = async (page) => {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
-  return violations
-    .filter(({ impact }) => ['serious', 'critical'].includes(impact))
-    .flatMap(({ id, nodes }) =>
-      nodes.map((node) => `${id}: ${node.any[0]?.message ?? ''} ${node.html.replace(/ (class|style)="[^"]*"/g, '')}`),
-    );
+const auditPaths = async (device, paths, auditScreen) => {
+  for (const path of paths) {
+    await openScreen(device, path);
+    await auditScreen(`/${path} at ${device.page.viewportSize().width} px`);
+  }
+};
+
+const auditDialogs = async (device, dialogs, auditScreen) => {
+  const dialog = device.page.getByRole('dialog');
+  for (const [path, buttonName] of dialogs) {
+    await openScreen(device, path);
+    await device.tap(buttonName);
+    // A trial click waits until the dialog has stopped moving.
+    await dialog.getByRole('button', { name: /^(Close|Cancel)$/ }).click({ trial: true });
+    await auditScreen(`/${path} after ${buttonName}`);
+    await device.page.keyboard.press('Escape');
+    await dialog.waitFor({ state: 'detached' });
+  }
+};
+
+const selectNightShift = async (device) => {
+  await openScreen(device, 'profile');
+  await device.choose('Night shift');
 };
 
 test('the screen list has every route', () => {
@@ -57,27 +102,48 @@ for (const [role, memberName] of Object.entries({ manager: 'admin', staff: 'nurs
   test(`axe finds nothing serious on any ${role} screen, in any theme`, async ({ openApp }) => {
     test.slow();
     const company = await createEmulatorCompany(addRowsForEveryScreen);
-    const device = await openApp();
-    const findings = [];
-    const auditScreen = async (name) =>
-      findings.push(...(await findSeriousViolations(device.page)).map((finding) => `${name}: ${finding}`));
+    const device = await openApp(company[memberName], CONTEXT_OPTIONS);
+    const { findings, auditLightAndDark, auditNightShift } = await createAuditor(device.page);
 
-    await device.getField('Work e-mail').waitFor();
-    await auditScreen('sign-in');
-    await device.signIn(company[memberName].email);
-    for (const path of company.pathsByRole[role]) {
-      await openScreen(device, path);
-      for (const colorScheme of ['light', 'dark']) {
-        await device.page.emulateMedia({ colorScheme });
-        await auditScreen(`/${path} ${colorScheme}`);
-      }
-    }
-    await openScreen(device, 'profile');
-    await device.choose('Night shift');
-    for (const path of company.pathsByRole[role]) {
-      await openScreen(device, path);
-      await auditScreen(`/${path} dim`);
-    }
+    const auditRole = async (auditScreen) => {
+      await auditPaths(device, company.pathsByRole[role], auditScreen);
+      await auditDialogs(device, company.dialogsByRole[role], auditScreen);
+      if (role !== 'manager') return;
+      await device.page.setViewportSize(DESK_VIEWPORT);
+      await auditPaths(device, DESK_PATHS, auditScreen);
+      await device.page.setViewportSize(PHONE_VIEWPORT);
+    };
+    await auditRole(auditLightAndDark);
+    await selectNightShift(device);
+    await auditRole(auditNightShift);
     expect(findings).toEqual([]);
   });
 }
+
+test('axe finds nothing serious between sign-in and joining, in any theme', async ({ company, openApp }) => {
+  const device = await openApp(null, CONTEXT_OPTIONS);
+  const { findings, auditLightAndDark, auditNightShift } = await createAuditor(device.page);
+
+  const auditJoining = async (auditScreen) => {
+    const email = `${randomUUID()}@example.org`;
+    await company.addRow('invites', inviteMember, { email, displayName: 'Ana Silva', role: 'technician' });
+    await device.fill({ 'Work e-mail': email });
+    await auditScreen('sign-in');
+    await device.tap('E-mail me a code');
+    await device.tap('Sign in');
+    await device.getText(/^Local inbox: \d+/).waitFor();
+    await auditScreen('code step with an error');
+    await device.tap('Use this code');
+    await device.getButton('Join Harbor Service').waitFor();
+    await auditScreen('not linked');
+    await device.tap('Set up your company');
+    await auditScreen('company form');
+    await tapEach(device, ['Back', 'Join Harbor Service']);
+    await device.page.getByRole('tablist').waitFor();
+  };
+  await auditJoining(auditLightAndDark);
+  await selectNightShift(device);
+  await signOut(device);
+  await auditJoining(auditNightShift);
+  expect(findings).toEqual([]);
+});

@@ -1,31 +1,13 @@
-import {
-  assignTicket,
-  assignVisit,
-  commentOnTicket,
-  compareEvents,
-  getZonedDate,
-  setUploadState,
-} from '@mendward/domain';
+import { assignTicket, assignVisit, commentOnTicket, compareEvents, getZonedDate } from '@mendward/domain';
 import { describePhoto } from '../../dev/demo/companyDriver.mjs';
-import { createBrowserMediaStore } from '../../dev/standIns/browserMediaStore.mjs';
 import { createEmulatorCompany } from '../support/emulatorServices.mjs';
-import { environment } from '../support/environment.mjs';
-import { createPhotoFile } from '../support/photos.mjs';
 import { expect, test } from './fixtures.mjs';
-import { countStoredFiles, fileReport, readStoredText, signForHospital, tapEach } from './steps.mjs';
+import { countStoredFiles, fileReport, readStoredText, signForHospital, tapEach, uploadPhoto } from './steps.mjs';
 
 const START_STEPS = ['Accept', 'Start travel', 'Arrived', 'Start work'];
 
-const addDayOfWork = async ({
-  send,
-  reportFault,
-  addContract,
-  getContractVisits,
-  nurse,
-  manager,
-  technician,
-  machine,
-}) => {
+const addDayOfWork = async (company) => {
+  const { send, reportFault, addContract, getContractVisits, nurse, manager, technician, machine } = company;
   const photo = describePhoto();
   const tickets = [];
   for (const name of ['First', 'Second', 'Third']) {
@@ -37,10 +19,7 @@ const addDayOfWork = async ({
     tickets.push(ticket);
   }
 
-  const uri = `data:image/jpeg;base64,${(await createPhotoFile()).buffer.toString('base64')}`;
-  const key = `${nurse.orgId}/${nurse.hospitalId}/${photo.id}`;
-  await createBrowserMediaStore(environment.getUrl('standIns')).put({ key, uri, mimeType: photo.mimeType });
-  await send(nurse, setUploadState, { attachmentId: photo.id, uploadState: 'uploaded' });
+  await uploadPhoto(company, nurse, photo.id);
 
   const today = getZonedDate(Date.now(), 'America/Los_Angeles');
   const [visit] = await getContractVisits(await addContract({ startDate: today, endDate: today }));

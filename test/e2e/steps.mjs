@@ -1,3 +1,6 @@
+import { setUploadState } from '@mendward/domain';
+import { createBrowserMediaStore } from '../../dev/standIns/browserMediaStore.mjs';
+import { environment } from '../support/environment.mjs';
 import { createPhotoFile } from '../support/photos.mjs';
 
 export const tapEach = async (device, buttonNames) => {
@@ -20,6 +23,14 @@ export const fileReport = async (device, workDone) => {
   await device.getButton('Remove Photo 1').waitFor();
   await signForHospital(device);
   await device.tap('Submit report');
+};
+
+/** Uploads a photo for a pending attachment, as the device of `uploader` would. */
+export const uploadPhoto = async (company, uploader, attachmentId) => {
+  const { storageKey, mimeType } = await company.services.database.getRow('attachments', attachmentId);
+  const uri = `data:image/jpeg;base64,${(await createPhotoFile()).buffer.toString('base64')}`;
+  await createBrowserMediaStore(environment.getUrl('standIns')).put({ key: storageKey, uri, mimeType });
+  await company.send(uploader, setUploadState, { attachmentId, uploadState: 'uploaded' });
 };
 
 export const signOut = async (device) => {
