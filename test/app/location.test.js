@@ -2,7 +2,7 @@ import { handOverTicket, MINUTE_MS, SECOND_MS } from '@mendward/domain';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
 import { device, emitLocationError, emitLocations, resetDevice } from './support/nativeLocation';
-import { createLiveCompany, pressControl, renderApp } from './support/renderApp';
+import { createLiveCompany, fillFields, pressControl, renderApp } from './support/renderApp';
 
 const OAKLAND = { lat: 37.8044, lng: -122.2712 };
 const CIVIC_CENTER = { lat: 37.7793, lng: -122.4193 };
@@ -112,6 +112,14 @@ test('a sample that is 3 minutes old is dropped', async () => {
   const { readPingTimes } = await startSampling();
   await deliverSamples({ ...OAKLAND, at: Date.now() - 3 * MINUTE_MS });
   expect(await readPingTimes()).toEqual([]);
+});
+
+test('sampling stops when the job is handed back', async () => {
+  await startSampling();
+  await pressControl('Can’t take this');
+  await fillFields({ Reason: 'My van broke down.' });
+  await pressControl('Tell dispatch');
+  await expectSamplingStopped();
 });
 
 test('sampling stops at arrival, even offline', async () => {

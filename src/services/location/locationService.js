@@ -14,7 +14,7 @@ const canLocate = async () => (await getForegroundPermissionsAsync()).granted &&
 
 /**
  * Samples the position while one of the member's tickets is `en_route`. It follows the rows rather than a tap, so it
- * resumes after a restart and stops at arrival or handover.
+ * resumes after a restart and stops at arrival, decline or handover.
  */
 export const startLocationSharing = (member, sync, { api, reportError }) => {
   const store = createStore(() => ({ status: 'off', sample: null }));
@@ -85,7 +85,7 @@ export const startLocationSharing = (member, sync, { api, reportError }) => {
     const wasTravelling = trips.length > 0;
     trips = sync
       .getRows('tickets')
-      .filter((ticket) => isTravellingTo(ticket, member) && hasPosition(ticket.hospital))
+      .filter((ticket) => isTravellingTo(ticket, member) && !ticket.decline && hasPosition(ticket.hospital))
       .map((ticket) => {
         const trip = trips.find((candidate) => candidate.ticket.id === ticket.id);
         return trip ? { ...trip, ticket } : { ticket, sender: createPingSender({ api, clock: sync.clock }) };
