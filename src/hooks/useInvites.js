@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 import { useServices } from './useServices';
 
-/** Returns the pending invitations addressed to `email`, live. */
+/** Returns the pending invitations addressed to `email`, live, or null until the server has answered. */
 export const useInvites = (email) => {
   const { api, reportError } = useServices();
-  const [invites, setInvites] = useState([]);
+  const [invites, setInvites] = useState(null);
 
   useEffect(() => {
     const query = {
@@ -16,7 +16,7 @@ export const useInvites = (email) => {
     };
     return api.subscribeToQuery(
       query,
-      ({ rows }) => setInvites(rows),
+      ({ rows, isCurrent }) => isCurrent && setInvites(rows),
       (error) => reportError(error, 'listen:invites'),
     );
   }, [api, email, reportError]);

@@ -92,6 +92,15 @@ describe('a maintenance visit', () => {
     expect(getMachineLines()).toEqual(['Ward 5 · SN A-1', 'ICU · SN N-100']);
   });
 
+  test('opens the first machine without a record from "Next machine"', async () => {
+    await openMaintenanceVisit();
+    await pressControl('Next machine');
+    await pressControl('Not available', 'radio');
+    await pressButtons('Save record', 'Next machine');
+
+    expect(getMachineLines()).toEqual(['Ward 5 · SN A-1']);
+  });
+
   test('offers directions to the hospital', async () => {
     await openMaintenanceVisit();
 

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@mendward/domain';
+import { DAY_MS, declineJob } from '@mendward/domain';
 import { act, screen } from '@testing-library/react-native';
 import { createMemoryServices } from '../../dev/standIns/memoryServices.mjs';
 import { createTestCompany } from '../support/testCompany.mjs';
@@ -55,6 +55,31 @@ test('a resolved ticket asks the nurse whether the machine works', async () => {
   await pressControl(/Please confirm/);
 
   expect(await screen.findByText('Tom Tech has finished. Is the machine working?')).toBeOnTheScreen();
+});
+
+test('a job that was handed back on the way shows the nurse no arrival time', async () => {
+  const company = await createLiveCompany();
+  const ticket = await company.advanceTo(
+    company.technician,
+    await company.reportFault(company.nurse, company.machine),
+    'en_route',
+  );
+  await company.send(company.technician, declineJob, { ticketId: ticket.id, reason: 'My van broke down.' });
+  await renderApp(company, company.nurse);
+  await pressControl(/occlusion alarm/);
+
+  expect(await screen.findByText('Waiting for another technician.')).toBeOnTheScreen();
+  expect(screen.queryByText('Working out the arrival time')).not.toBeOnTheScreen();
+});
+
+test('leaving a screen closes its sheet', async () => {
+  const company = await createLiveCompany();
+  await renderApp(company, company.nurse);
+  await pressControl('Profile', 'tab');
+  await pressControl('Sign out');
+  await pressControl('Home', 'tab');
+
+  expect(screen.queryByText('Sign out?', { includeHiddenElements: true })).not.toBeOnTheScreen();
 });
 
 test('a visit whose time has passed is not the nurse’s next visit', async () => {

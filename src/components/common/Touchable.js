@@ -24,7 +24,7 @@ export const Touchable = ({ style, disabled, ...pressableProps }) => {
 const createStyles = ({ isDark }) =>
   StyleSheet.create({
     target: { minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE },
-    hovered: { filter: `brightness(${isDark ? 1.15 : 0.96})` },
+    hovered: { filter: `brightness(${isDark ? 1.08 : 0.96})` },
     pressed: { opacity: 0.7 },
     disabled: { opacity: 0.5 },
   });

@@ -19,7 +19,7 @@ const describeTimeLeft = ({ state, minutesLeft }) => {
 /** The technician's arrival time, for staff and managers. It never shows a position. */
 export const EtaCard = ({ ticket }) => {
   const now = useNow();
-  if (ticket.status !== 'en_route') return null;
+  if (ticket.status !== 'en_route' || ticket.decline) return null;
 
   const eta = getTicketEta(ticket, now);
   if (eta.state === 'pending')

@@ -15,7 +15,7 @@ const describeSharedEta = (eta, now) => {
 export const LocationNotice = ({ ticket }) => {
   const { status, enableLocation } = useLocationSharing();
   const now = useNow();
-  if (ticket.status !== 'en_route') return null;
+  if (ticket.status !== 'en_route' || ticket.decline) return null;
 
   if (!hasPosition(ticket.hospital)) {
     const message = 'This hospital has no position on the map, so your location is not used. A manager can add one.';

@@ -14,6 +14,7 @@ export const MachineFacts = ({ machine }) => {
       <PillRow pills={MACHINE_PRESENTER.getCardProps(machine).pills} />
       <DetailList
         items={{
+          Model: machine.name,
           Hospital: hospital?.name,
           'Ward or room': machine.location,
           Serial: machine.serial,

@@ -1,4 +1,4 @@
-import { getCurrentHold, HOLD_REASON_LABELS } from '@mendward/domain';
+import { getCurrentHold, HOLD_REASON_LABELS, isUnfinished } from '@mendward/domain';
 import { formatDateTime } from '../../utils/format';
 
 const SENTENCES = {
@@ -26,5 +26,6 @@ export const getStatusSentence = (ticket) => {
     return 'Saved on this phone. The service team has not received it yet.';
   if (ticket.isPending) return 'Your change is saved on this phone. It has not been received yet.';
   if (ticket.outcome === 'beyond_repair') return 'The machine is beyond repair. Do not use it.';
+  if (ticket.decline && isUnfinished(ticket)) return 'Waiting for another technician.';
   return getHoldSentence(ticket) ?? SENTENCES[ticket.status](ticket.technician?.name);
 };

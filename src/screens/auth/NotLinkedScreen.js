@@ -27,7 +27,7 @@ export const NotLinkedScreen = ({ user, wasDeactivated }) => {
     : `You are signed in as ${user.email}.`;
   return (
     <AuthFrame title="Your account is not linked to an organization" message={message}>
-      {invites.map((invite) => (
+      {invites?.map((invite) => (
         <Notice
           key={invite.id}
           icon={MailOpen}
@@ -41,7 +41,7 @@ export const NotLinkedScreen = ({ user, wasDeactivated }) => {
           />
         </Notice>
       ))}
-      {invites.length === 0 && !wasDeactivated && (
+      {invites?.length === 0 && !wasDeactivated && (
         <Notice
           icon={Mail}
           title="No invitation yet"

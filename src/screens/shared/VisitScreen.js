@@ -1,9 +1,9 @@
 import { getVisitReportsQuery, isMachineServiced, isManager } from '@mendward/domain';
-import PenLine from 'lucide-react-native/icons/pen-line';
 import { useState } from 'react';
-import { Button, DetailPage, LiveList, Page, RowCard, SearchField, Section } from '../../components/common';
+import { DetailPage, LiveList, Page, RowCard, SearchField, Section } from '../../components/common';
 import { describeMachine } from '../../components/machines/machinePresenters';
 import { getOutcomePill } from '../../components/reports/reportPills';
+import { VisitActions } from '../../components/visits/VisitActions';
 import { VisitPlanning } from '../../components/visits/VisitPlanning';
 import { VisitSummary } from '../../components/visits/VisitSummary';
 import { useLiveQuery } from '../../hooks/useRows';
@@ -14,20 +14,6 @@ const MIN_SEARCHABLE_COUNT = 8;
 
 // The list is sorted by these fields, and a technician works through one ward at a time.
 const getSearchFields = ({ location, name, serial, assetTag }) => [location, name, serial, assetTag];
-
-const TechnicianAction = ({ visit, navigation }) => {
-  if (visit.ticketId)
-    return <Button label="Open the job" onPress={() => navigation.navigate('Ticket', { id: visit.ticketId })} />;
-  const isEveryMachineRecorded = visit.machines.every(({ id }) => id in visit.outcomes);
-  return (
-    <Button
-      variant={isEveryMachineRecorded ? 'primary' : 'secondary'}
-      icon={PenLine}
-      label="Finish and sign"
-      onPress={() => navigation.navigate('FinishVisit', { id: visit.id })}
-    />
-  );
-};
 
 const VisitDetails = ({ visit, navigation }) => {
   const member = useMember();
@@ -62,16 +48,17 @@ const VisitDetails = ({ visit, navigation }) => {
       />
     );
   };
-  const renderFooter = () => {
-    if (isManager(member)) return <VisitPlanning visit={visit} />;
-    return member.role === 'technician' && <TechnicianAction visit={visit} navigation={navigation} />;
-  };
+  const footer = isManager(member) ? (
+    <VisitPlanning visit={visit} />
+  ) : (
+    member.role === 'technician' && <VisitActions visit={visit} listedMachines={machines} />
+  );
 
   return (
     <Page
       eyebrow={visit.hospital.name}
       title={visit.ticketId ? 'Repair visit' : 'Maintenance visit'}
-      footer={isOutstanding && renderFooter()}
+      footer={isOutstanding && footer}
       isList
     >
       <LiveList source={{ rows: machines }} header={header} empty="No machine matches." renderRow={renderMachine} />

@@ -7,6 +7,7 @@ import { MachineSearchPage } from '../../components/scan/MachineSearchPage';
 import { Viewfinder } from '../../components/scan/Viewfinder';
 import { useRows } from '../../hooks/useRows';
 import { useScannerStatus } from '../../hooks/useScannerStatus';
+import { UNLISTED_MACHINE_ID } from '../../hooks/useTicketForm';
 
 const CAMERA_NOTICES = {
   denied: {
@@ -63,7 +64,7 @@ export const ScanScreen = ({ navigation }) => {
         candidates={match?.candidates}
         notice={notice && !machines.isLoading && <Notice {...notice} />}
         onSelect={(machine) => openMachine(navigation, machine)}
-        onSelectUnlisted={() => navigation.replace('NewTicket', { machineId: 'unlisted' })}
+        onSelectUnlisted={() => navigation.replace('NewTicket', { machineId: UNLISTED_MACHINE_ID })}
         onRescan={cameraNotice ? undefined : restartScan}
       />
     );

@@ -1,8 +1,8 @@
 import { hasPosition, isUnfinished } from '@mendward/domain';
-import { DetailPage, Notice } from '../../components/common';
+import { DetailPage } from '../../components/common';
 import { LocationNotice } from '../../components/eta/LocationNotice';
 import { JobActions } from '../../components/jobs/JobActions';
-import { getJobSentence } from '../../components/jobs/jobSentence';
+import { describeJobStatus } from '../../components/jobs/jobStatus';
 import { NextStepButton } from '../../components/jobs/NextStepButton';
 import { RecentServices } from '../../components/jobs/RecentServices';
 import { JobMap } from '../../components/map/JobMap';
@@ -24,22 +24,13 @@ const JobDetails = ({ ticket }) => {
   return (
     <TicketPage
       ticket={ticket}
-      headline={
-        isClaimUnconfirmed ? 'Not yours yet. Someone else may take it before you have signal.' : getJobSentence(ticket)
-      }
+      {...describeJobStatus(ticket, isClaimUnconfirmed)}
       canComment={!isOffer}
       afterProblem={!isTravelling && hospitalCard}
       moreActions={isActive && !isOffer && <JobActions ticket={ticket} />}
       background={<RecentServices services={ticket.machine.recentServices} />}
       footer={isActive && <NextStepButton ticket={ticket} />}
     >
-      {ticket.decline && isActive && (
-        <Notice
-          tone="warning"
-          title="You handed this job back"
-          message="It stays in your list until dispatch gives it to someone else."
-        />
-      )}
       <LocationNotice ticket={ticket} />
       {isTravelling && hospitalCard}
     </TicketPage>
