@@ -57,6 +57,7 @@ export const ListPage = ({
   return (
     <Page toolbar={toolbar} isList isWide {...pageProps}>
       <AdaptiveList
+        key={filter?.value}
         source={{ ...source, rows }}
         header={header}
         table={table}

@@ -31,6 +31,7 @@ export const TicketSearchPage = ({ filters, table, children, ...pageProps }) => 
   return (
     <Page title="Tickets" toolbar={toolbar} isList isWide {...pageProps}>
       <AdaptiveList
+        key={JSON.stringify(filters)}
         source={{ ...tickets, rows }}
         table={table}
         empty={getEmptyMessage(search, filters)}
