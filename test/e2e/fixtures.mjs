@@ -1,5 +1,5 @@
 import { test as baseTest, expect } from '@playwright/test';
-import { openDevice } from '../support/device.mjs';
+import { closeDevices, openDevice } from '../support/device.mjs';
 import { createEmulatorCompany } from '../support/emulatorServices.mjs';
 
 export { expect };
@@ -21,8 +21,8 @@ export const test = baseTest.extend({
     for (const [index, device] of devices.entries()) {
       if (testInfo.status !== 'passed')
         await device.page.screenshot({ path: testInfo.outputPath(`device-${index}.png`) });
-      await device.close();
     }
+    await closeDevices(devices);
     expect(devices.flatMap((device) => device.problems)).toEqual([]);
   },
 });

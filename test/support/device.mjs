@@ -1,5 +1,6 @@
 import { LOOPBACK_HOST } from '../../dev/environment.mjs';
 import { fetchLatestCode } from '../../dev/standIns/inbox.mjs';
+import { emulatorServices } from './emulatorServices.mjs';
 import { environment } from './environment.mjs';
 import { startNetworkProxy } from './networkProxy.mjs';
 
@@ -38,6 +39,7 @@ export const openDevice = async (browser, contextOptions = {}) => {
   const page = await context.newPage();
   const locators = createLocators(page);
   const problems = [];
+  const signedInEmails = new Set();
   let hasHadOutage = false;
 
   page.on('pageerror', (error) => problems.push(`Uncaught: ${error.stack}`));
@@ -70,6 +72,7 @@ export const openDevice = async (browser, contextOptions = {}) => {
     context,
     proxy,
     problems,
+    signedInEmails,
     fill,
     /** Changes what the network does, without telling the browser. */
     setNetworkMode,
@@ -97,16 +100,35 @@ export const openDevice = async (browser, contextOptions = {}) => {
       await chooser.setFiles(files);
     },
     signIn: async (email) => {
+      const address = email.trim().toLowerCase();
+      signedInEmails.add(address);
       await fill({ 'Work e-mail': email });
       await locators.tap('E-mail me a code');
       await locators.getField('6-digit code').waitFor();
-      await fill({ '6-digit code': await fetchLatestCode(environment.getUrl('standIns'), email.trim().toLowerCase()) });
+      await fill({ '6-digit code': await fetchLatestCode(environment.getUrl('standIns'), address) });
       await locators.tap('Sign in');
       await page.getByRole('tablist').or(locators.getButton('Set up your company')).waitFor();
     },
     close: async () => {
       await context.close();
-      await proxy.stop();
+      proxy.stop();
     },
   };
+};
+
+// The Firestore emulator reruns a closed page's queries after every write, until the rules deny them.
+const dropEmulatorListeners = async (email) => {
+  const { database } = emulatorServices;
+  const saveMember = (member) => database.runTransaction(async ({ setRow }) => setRow('memberships', member));
+  for (const member of await database.findRows({ collection: 'memberships', where: [['email', '==', email]] })) {
+    await saveMember({ ...member, active: false });
+    await saveMember(member);
+  }
+};
+
+/** Closes `devices` and ends their listeners, which would otherwise slow whatever runs next. */
+export const closeDevices = async (devices) => {
+  await Promise.all(devices.map((device) => device.close()));
+  for (const email of new Set(devices.flatMap((device) => [...device.signedInEmails])))
+    await dropEmulatorListeners(email);
 };

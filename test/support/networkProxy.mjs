@@ -16,7 +16,6 @@ const PORTAL_HEADERS = {
  */
 export const startNetworkProxy = async (appPort) => {
   const openResponses = new Set();
-  const terminationUrls = new Set();
   let mode = 'online';
   let roundTripDelayMs = 0;
   let responseListener = null;
@@ -40,14 +39,12 @@ export const startNetworkProxy = async (appPort) => {
   };
 
   const server = createServer((request, response) => {
-    const { hostname, port, origin, pathname, searchParams } = new URL(request.url);
+    const { hostname, port } = new URL(request.url);
     if (hostname !== LOOPBACK_HOST) return response.destroy();
     if (Number(port) === appPort) return forwardRequest(request, response, (callback) => callback());
     if (mode === 'offline') return response.destroy();
     if (mode === 'portal') return response.writeHead(200, PORTAL_HEADERS).end('<h1>Guest Wi-Fi login</h1>');
 
-    if (searchParams.has('SID'))
-      terminationUrls.add(`${origin}${pathname}?VER=8&SID=${searchParams.get('SID')}&RID=1&TYPE=terminate`);
     openResponses.add(response);
     response.on('close', () => openResponses.delete(response));
     return runAfterDelay(() => forwardRequest(request, response, runAfterDelay, (chunk) => responseListener?.(chunk)));
@@ -67,11 +64,9 @@ export const startNetworkProxy = async (appPort) => {
     setResponseListener: (listener) => {
       responseListener = listener;
     },
-    stop: async () => {
+    stop: () => {
       server.close();
       server.closeAllConnections();
-      // The Firestore emulator would otherwise keep running a closed page's queries after every write.
-      await Promise.allSettled([...terminationUrls].map((url) => fetch(url, { signal: AbortSignal.timeout(2000) })));
     },
   };
 };
