@@ -7,8 +7,10 @@ export const useAddRowForField = (form, fieldName, routeName) => {
   const { addedField, addedId } = useRoute().params ?? {};
 
   useEffect(() => {
-    if (addedField === fieldName) form.setFieldValue(fieldName, addedId);
-  }, [form, fieldName, addedField, addedId]);
+    if (addedField !== fieldName) return;
+    form.setFieldValue(fieldName, addedId);
+    navigation.setParams({ addedField: undefined, addedId: undefined });
+  }, [navigation, form, fieldName, addedField, addedId]);
   return () => navigation.navigate(routeName, { forField: fieldName });
 };
 

@@ -1,3 +1,4 @@
+import { groupByKey } from '@mendward/domain';
 import { useMemo } from 'react';
 import { useRows } from './useRows';
 
@@ -5,11 +6,7 @@ import { useRows } from './useRows';
 export const useRowGroups = (collection, field) => {
   const { rows } = useRows(collection);
   return useMemo(() => {
-    const rowsByValue = new Map();
-    for (const row of rows) {
-      if (!rowsByValue.has(row[field])) rowsByValue.set(row[field], []);
-      rowsByValue.get(row[field]).push(row);
-    }
+    const rowsByValue = groupByKey(rows, (row) => row[field]);
     return (value) => rowsByValue.get(value) ?? [];
   }, [rows, field]);
 };

@@ -77,15 +77,22 @@ describe('Tickets', () => {
 });
 
 describe('Visits', () => {
-  const openFutureWeek = async () => {
+  const openFutureWeek = async (options) => {
     const company = await createLiveCompany();
+    await company.send(company.technician, setAwayUntil, { awayUntil: '2090-03-14' });
     await company.addContract({ startDate: '2090-03-15', endDate: '2090-03-31' });
-    await renderManagerApp(company, 'visits?date=2090-03-17');
+    await renderManagerApp(company, 'visits?date=2090-03-17', options);
     return findButton(/Maintenance: 1 machine/);
   };
 
   test('opens the week of the date in its link', async () => {
     expect(await openFutureWeek()).toBeOnTheScreen();
+  });
+
+  test('marks a technician’s days away in the desktop grid', async () => {
+    await openFutureWeek({ isDesktop: true });
+
+    expect(screen.getAllByText('Away')).toHaveLength(2);
   });
 
   test('returns to the current week with one press', async () => {

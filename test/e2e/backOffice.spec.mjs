@@ -61,7 +61,8 @@ test('a manager adds a contract and assigns one of its visits', async ({ company
     'Select all 1',
     'Done',
   ]);
-  await manager.fill({ 'First day': `${nextYear}-03-31`, 'Last day': `${nextYear}-12-31` });
+  await manager.fill({ 'First day': `${nextYear}-03-31` });
+  await expect(manager.getField('Last day')).toHaveValue(`${nextYear + 1}-03-30`);
   await manager.tap('Save contract');
   await expect.poll(async () => (await company.findRows('visits')).length).toBe(2);
   await tapEach(manager, [/^North General/, /^Sep 30/, 'Assign', /^Tom Tech/]);

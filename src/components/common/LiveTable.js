@@ -69,7 +69,6 @@ const TableRow = ({ table: { columns, action, getRouteName, getTone }, row }) =>
  */
 export const LiveTable = ({ table, source, ...listProps }) => {
   const styles = useStyles(createStyles);
-  const isComplete = source.rows.length > 0 && !source.isLoading && !source.loadMore;
 
   return (
     <Card gap="none" style={[styles.table, { marginBottom: useBottomInset() + SPACE.md }]}>
@@ -83,9 +82,9 @@ export const LiveTable = ({ table, source, ...listProps }) => {
         </View>
       </Row>
       <LiveList source={source} isFlush renderRow={(row) => <TableRow table={table} row={row} />} {...listProps} />
-      {isComplete && (
+      {source.rows.length > 0 && (
         <AppText variant="caption" tone="textSecondary" style={styles.rowCount}>
-          {formatCount(source.rows.length, table.rowNoun)}
+          {`Showing ${formatCount(source.rows.length, table.rowNoun)}`}
         </AppText>
       )}
     </Card>

@@ -1,7 +1,8 @@
 import { formatCount } from '@mendward/domain';
 import { useState } from 'react';
 import { useSearch } from '../../hooks/useSearch';
-import { Button, CheckMark, FieldFrame, Row, RowCard, SearchField, Sheet, SheetButton, SheetList } from '../common';
+import { Button, FieldFrame, Row, SearchField, Sheet, SheetButton, SheetList } from '../common';
+import { MachineCheckbox } from '../labels/MachineCheckbox';
 import { MACHINE_PRESENTER } from '../machines/machinePresenters';
 
 const MachinesSheet = ({ source, value, onChange, onClose }) => {
@@ -24,23 +25,21 @@ const MachinesSheet = ({ source, value, onChange, onClose }) => {
       </Row>
     </>
   );
-  const renderRow = (machine) => {
-    const isChecked = value.includes(machine.id);
-    return (
-      <RowCard
-        {...MACHINE_PRESENTER.getCardProps(machine)}
-        pills={[]}
-        role="checkbox"
-        aria-checked={isChecked}
-        accessory={<CheckMark isChecked={isChecked} />}
-        onPress={() => toggleMachine(machine.id)}
-      />
-    );
-  };
+  const renderRow = (machine) => (
+    <MachineCheckbox
+      machine={machine}
+      isChecked={value.includes(machine.id)}
+      onToggle={() => toggleMachine(machine.id)}
+    />
+  );
+  const empty =
+    source.rows.length === 0
+      ? 'This hospital has no machine yet. Add them under Equipment.'
+      : 'Nothing matches your search.';
 
   return (
     <Sheet title={`${formatCount(value.length, 'machine')} chosen`} toolbar={toolbar} isList onClose={onClose}>
-      <SheetList source={{ ...source, rows }} empty="No machine at this hospital matches." renderRow={renderRow} />
+      <SheetList source={{ ...source, rows }} empty={empty} renderRow={renderRow} />
     </Sheet>
   );
 };

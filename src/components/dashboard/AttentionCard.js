@@ -11,7 +11,7 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Undo from 'lucide-react-native/icons/undo-2';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useRowsById } from '../../hooks/useRows';
-import { joinDetails } from '../../utils/format';
+import { formatCalendarDate, formatDay, joinDetails } from '../../utils/format';
 import { RowCard } from '../common';
 
 const KINDS = {
@@ -39,7 +39,12 @@ export const AttentionCard = ({ item: { kind, row } }) => {
       icon={icon}
       iconTone={tone}
       title={title}
-      detail={joinDetails(subject, hospital?.name)}
+      detail={joinDetails(
+        subject,
+        hospital?.name,
+        row.plannedStart && formatDay(row.plannedStart),
+        row.endDate && formatCalendarDate(row.endDate),
+      )}
       onPress={() => navigation.navigate(routeName, { id: row.id })}
     />
   );

@@ -6,6 +6,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Users from 'lucide-react-native/icons/users';
+import Wrench from 'lucide-react-native/icons/wrench';
 import { usePeople } from '../../hooks/usePeople';
 import { useOrganization, useRows } from '../../hooks/useRows';
 import { Button, PillRow, RowCard, Section } from '../common';
@@ -28,12 +29,21 @@ const STEPS = [
     doneLabel: 'Machines added',
   },
   {
-    name: 'team',
-    icon: Users,
-    title: 'Invite your team',
-    detail: 'Technicians and hospital staff',
+    name: 'technician',
+    icon: Wrench,
+    title: 'Invite a technician',
+    detail: 'They take jobs and file reports',
     routeName: 'Invite',
-    doneLabel: 'Team invited',
+    params: { role: 'technician' },
+    doneLabel: 'Technician invited',
+  },
+  {
+    name: 'staff',
+    icon: Users,
+    title: 'Invite hospital staff',
+    detail: 'They report faults',
+    routeName: 'Invite',
+    doneLabel: 'Staff invited',
   },
   {
     name: 'contracts',
@@ -70,7 +80,8 @@ const useSetupProgress = () => {
   return {
     hospitals: hospitals.length > 0,
     machines: machines.length > 0,
-    team: ['technician', 'staff'].every((role) => people.some((person) => person.role === role)),
+    technician: people.some(({ role }) => role === 'technician'),
+    staff: people.some(({ role }) => role === 'staff'),
     contracts: contracts.length > 0,
     onCallPhone: Boolean(organization?.onCallPhone),
   };
@@ -92,14 +103,14 @@ export const SetupSteps = () => {
   return (
     <Section title="Get set up" action={importLink}>
       <PillRow pills={doneSteps.map(({ doneLabel }) => ({ label: doneLabel, icon: Check, tone: 'good' }))} />
-      {remainingSteps.map(({ icon, title, detail, routeName }, index) => (
+      {remainingSteps.map(({ name, icon, title, detail, routeName, params }, index) => (
         <RowCard
-          key={routeName}
+          key={name}
           icon={icon}
           title={title}
           detail={detail}
           tone={index === 0 ? 'primary' : undefined}
-          onPress={() => navigate(routeName)}
+          onPress={() => navigate(routeName, params)}
         />
       ))}
     </Section>

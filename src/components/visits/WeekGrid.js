@@ -1,98 +1,94 @@
-import { findClashingVisitIds } from '@mendward/domain';
-import { useNavigation } from '@react-navigation/native';
+import { findClashingVisitIds, formatCount, groupByKey, isActiveTechnician, isAway } from '@mendward/domain';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { StyleSheet } from 'react-native';
-import { useStyles, useTheme } from '../../hooks/useTheme';
+import { useRowsById } from '../../hooks/useRows';
+import { useIsDesktop, useStyles } from '../../hooks/useTheme';
 import { RADIUS, SPACE } from '../../theme/tokens';
-import { formatDay, formatTime } from '../../utils/format';
+import { formatDay } from '../../utils/format';
 import { getLocalDate, toTimestamp } from '../../utils/localTime';
-import { AppText, Card, LiveList, Row, Stack, Touchable } from '../common';
-import { compareVisits, getVisitPills } from './visitText';
+import { AppText, Card, LiveList, Row, Stack } from '../common';
+import { VisitBlock } from './VisitBlock';
+import { compareVisits } from './visitText';
 
-const VisitBlock = ({ visit, isClashing }) => {
-  const navigation = useNavigation();
-  const styles = useStyles(createStyles);
-  const { tints, outlines } = useTheme();
-  const { label, tone } = isClashing ? { label: 'Clash', tone: 'danger' } : getVisitPills(visit)[0];
+const NAME_COLUMN_WIDTH = 132;
+const UNASSIGNED_ID = 'unassigned';
 
-  return (
-    <Touchable
-      onPress={() => navigation.navigate('Visit', { id: visit.id })}
-      style={[styles.block, { backgroundColor: tints[tone], borderColor: outlines[tone] }]}
-    >
-      <AppText variant="badge">{formatTime(visit.plannedStart)}</AppText>
-      <AppText variant="caption" tone="textSecondary" numberOfLines={2}>
-        {visit.hospital.name}
-      </AppText>
-      <AppText variant="caption" tone="textSecondary">
-        {visit.ticketId ? 'Repair' : 'Maintenance'}
-      </AppText>
-      <AppText variant="badge" tone={tone}>
-        {label}
-      </AppText>
-    </Touchable>
-  );
+const compareRows = (first, second) =>
+  Number(first.visits.length === 0) - Number(second.visits.length === 0) || first.name.localeCompare(second.name);
+
+const buildRows = (visits, membersById) => {
+  if (visits.length === 0) return [];
+  const visitsById = groupByKey([...visits].sort(compareVisits), (visit) => visit.technicianId ?? UNASSIGNED_ID);
+  const technicianIds = [...membersById.values()].filter(isActiveTechnician).map(({ id }) => id);
+
+  return [...new Set([...visitsById.keys(), ...technicianIds])]
+    .map((id) => {
+      const member = membersById.get(id);
+      const ownVisits = visitsById.get(id) ?? [];
+      return { id, member, visits: ownVisits, name: member?.displayName ?? ownVisits[0].technician?.name ?? '' };
+    })
+    .sort(compareRows);
 };
 
-const groupByTechnician = (visits) => {
-  const rowsById = new Map();
-  for (const visit of [...visits].sort(compareVisits)) {
-    const id = visit.technicianId ?? 'unassigned';
-    if (!rowsById.has(id)) rowsById.set(id, { id, name: visit.technician?.name ?? '', visits: [] });
-    rowsById.get(id).visits.push(visit);
-  }
-  return [...rowsById.values()].sort((first, second) => first.name.localeCompare(second.name));
-};
-
-/** A week at a desk: a row per technician, with unassigned visits first, and a column for each of `dates`. */
+/** A week at a desk: a column for each of `dates`, and rows for unassigned visits, busy technicians and free ones. */
 export const WeekGrid = ({ source, dates, today, empty }) => {
   const styles = useStyles(createStyles);
+  const hasNameColumn = useIsDesktop();
+  const rows = buildRows(source.rows, useRowsById('memberships'));
   const clashingIds = findClashingVisitIds(source.rows);
 
-  const header = (
-    <Row gap="xs" style={styles.header}>
-      {dates.map((date) => (
-        <AppText key={date} variant="label" tone={date === today ? 'primary' : 'textSecondary'} style={styles.day}>
-          {date === today ? 'Today' : formatDay(toTimestamp({ date }))}
+  const renderCell = ({ member, visits }, date) => (
+    <Stack key={date} gap="xs" isFlexible style={styles.cell}>
+      {member && date >= today && isAway(member, date) && (
+        <AppText variant="caption" tone="textSecondary" isCentered style={styles.away}>
+          Away
         </AppText>
-      ))}
-    </Row>
-  );
-  const renderRow = ({ name, visits }) => (
-    <Card>
-      <AppText variant="heading" tone={name ? 'text' : 'warning'}>
-        {name || 'No technician yet'}
-      </AppText>
-      <Row gap="xs" style={styles.week}>
-        {dates.map((date) => (
-          <Stack key={date} gap="xs" isFlexible style={styles.cell}>
-            {visits
-              .filter((visit) => getLocalDate(visit.plannedStart) === date)
-              .map((visit) => (
-                <VisitBlock key={visit.id} visit={visit} isClashing={clashingIds.has(visit.id)} />
-              ))}
-          </Stack>
+      )}
+      {visits
+        .filter((visit) => getLocalDate(visit.plannedStart) === date)
+        .map((visit) => (
+          <VisitBlock key={visit.id} visit={visit} isClashing={clashingIds.has(visit.id)} />
         ))}
+    </Stack>
+  );
+  const renderRow = (row) => (
+    <Card gap="none" style={[styles.card, hasNameColumn && styles.cardWithNameColumn]}>
+      <Stack gap="none" style={[styles.name, hasNameColumn && { width: NAME_COLUMN_WIDTH }]}>
+        <AppText variant="label" tone={row.name ? 'text' : 'warning'}>
+          {row.name || 'No technician yet'}
+        </AppText>
+        <AppText variant="caption" tone="textQuiet">
+          {formatCount(row.visits.length, 'visit')}
+        </AppText>
+      </Stack>
+      <Row gap="xs" isFlexible={hasNameColumn} style={styles.week}>
+        {dates.map((date) => renderCell(row, date))}
       </Row>
     </Card>
   );
 
   return (
-    <LiveList
-      source={{ ...source, rows: groupByTechnician(source.rows) }}
-      header={header}
-      renderRow={renderRow}
-      empty={empty}
-      emptyIcon={CalendarDays}
-    />
+    <>
+      <Row gap="xs" style={[styles.header, hasNameColumn && { marginLeft: NAME_COLUMN_WIDTH }]}>
+        {dates.map((date) => (
+          <AppText key={date} variant="label" tone={date === today ? 'primary' : 'textSecondary'} style={styles.day}>
+            {date === today ? 'Today' : formatDay(toTimestamp({ date }))}
+          </AppText>
+        ))}
+      </Row>
+      <LiveList source={{ ...source, rows }} renderRow={renderRow} empty={empty} emptyIcon={CalendarDays} />
+    </>
   );
 };
 
 const createStyles = ({ colors }) =>
   StyleSheet.create({
-    header: { paddingHorizontal: SPACE.md },
+    header: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs },
     day: { flex: 1, textAlign: 'center' },
+    card: { padding: SPACE.sm, borderRadius: RADIUS.control },
+    cardWithNameColumn: { flexDirection: 'row' },
+    name: { paddingHorizontal: SPACE.sm, paddingVertical: SPACE.xs },
     week: { alignItems: 'stretch' },
     cell: { borderRadius: RADIUS.pill, backgroundColor: colors.background },
-    block: { padding: SPACE.sm, borderWidth: 1, borderRadius: RADIUS.pill },
+    away: { paddingVertical: SPACE.sm },
   });

@@ -7,22 +7,23 @@ import { HomePage } from '../../components/notifications/HomePage';
 import { useDashboard } from '../../hooks/useDashboard';
 import { useIsWide } from '../../hooks/useTheme';
 
-const DashboardContent = () => {
+export const DashboardScreen = () => {
   const dashboard = useDashboard();
   const isWide = useIsWide();
-  if (dashboard.tickets.isLoading) return <SourceState source={dashboard.tickets} />;
-
+  const { tickets } = dashboard;
   const hero = <OpenTicketsHero dashboard={dashboard} />;
+
   // The standing queries include the latest tickets of any status, so none means that there has never been one.
-  if (dashboard.tickets.rows.length === 0)
+  if (!tickets.isLoading && tickets.rows.length === 0) {
     return (
-      <>
+      <HomePage>
         {hero}
         <SetupSteps />
-      </>
+      </HomePage>
     );
+  }
 
-  const present = (
+  const currentState = (
     <>
       <Stack gap="sm">
         {hero}
@@ -31,11 +32,13 @@ const DashboardContent = () => {
       <AttentionSection maxCount={isWide ? 8 : 3} />
     </>
   );
-  return <Columns start={present} end={<PeriodFigures dashboard={dashboard} />} />;
+  return (
+    <HomePage isWide>
+      {tickets.isLoading ? (
+        <SourceState source={tickets} />
+      ) : (
+        <Columns start={currentState} end={<PeriodFigures dashboard={dashboard} />} />
+      )}
+    </HomePage>
+  );
 };
-
-export const DashboardScreen = () => (
-  <HomePage isWide>
-    <DashboardContent />
-  </HomePage>
-);

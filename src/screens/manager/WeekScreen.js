@@ -1,9 +1,9 @@
 import { dateSchema, getVisitRangeQuery, shiftDate } from '@mendward/domain';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { Button, Page, SegmentedTabs } from '../../components/common';
-import { DAYS_PER_WEEK, WeekPicker } from '../../components/dispatch/WeekPicker';
 import { VisitsByDay } from '../../components/visits/VisitsByDay';
 import { WeekGrid } from '../../components/visits/WeekGrid';
+import { DAYS_PER_WEEK, WeekPicker } from '../../components/visits/WeekPicker';
 import { useNow } from '../../hooks/useNow';
 import { useLiveQuery } from '../../hooks/useRows';
 import { useMember } from '../../hooks/useSession';
