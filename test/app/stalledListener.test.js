@@ -4,19 +4,64 @@ import { createLiveQueries } from '../../src/services/sync/liveQueries';
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-test.each([
-  ['a listener that falls behind alone is restarted', ['tickets'], ['tickets']],
-  ['listeners that fall behind together, as they do offline, are not restarted', ['tickets', 'visits'], []],
-])('%s', (_, stalledCollections, expectedRestarts) => {
-  const api = { subscribeToQuery: jest.fn(() => () => {}), subscribeToSnapshotsInSync: () => () => {} };
-  const liveQueries = createLiveQueries({ api, queryClient: new QueryClient(), standingQueries: [] });
-  for (const collection of ['tickets', 'visits']) liveQueries.subscribe({ collection });
+/** Subscribes to tickets and visits while a command is waiting. */
+const startListeners = (visitQueryOptions) => {
+  const listenersByCollection = {};
+  const restartedCollections = [];
+  let onSnapshotsInSync;
+  const api = {
+    subscribeToQuery: ({ collection }, onResult) => {
+      if (listenersByCollection[collection]) restartedCollections.push(collection);
+      listenersByCollection[collection] = onResult;
+      return () => {};
+    },
+    subscribeToSnapshotsInSync: (listener) => (onSnapshotsInSync = listener),
+  };
+  const liveQueries = createLiveQueries({
+    api,
+    queryClient: new QueryClient(),
+    standingQueries: [],
+    hasWaitingCommands: () => true,
+    onChange: () => {},
+  });
+  liveQueries.subscribe({ collection: 'tickets' });
+  liveQueries.subscribe({ collection: 'visits', ...visitQueryOptions });
 
-  for (const [{ collection }, onResult] of api.subscribeToQuery.mock.calls.splice(0)) {
-    onResult({ rows: [], isCurrent: true });
-    if (stalledCollections.includes(collection)) onResult({ rows: [], isCurrent: false });
-  }
-  jest.runOnlyPendingTimers();
+  const publishSnapshots = (isCurrentByCollection) => {
+    for (const [collection, isCurrent] of Object.entries(isCurrentByCollection)) {
+      listenersByCollection[collection]({ rows: [], isCurrent });
+    }
+    onSnapshotsInSync();
+  };
+  return { publishSnapshots, restartedCollections };
+};
 
-  expect(api.subscribeToQuery.mock.calls.map(([{ collection }]) => collection)).toEqual(expectedRestarts);
+test('a listener that falls behind alone is restarted', () => {
+  const { publishSnapshots, restartedCollections } = startListeners();
+  publishSnapshots({ tickets: true, visits: true });
+  publishSnapshots({ visits: false });
+  jest.advanceTimersByTime(2000);
+  expect(restartedCollections).toEqual(['visits']);
+});
+
+test('listeners that fall behind together, as they do offline, are not restarted', () => {
+  const { publishSnapshots, restartedCollections } = startListeners();
+  publishSnapshots({ tickets: true, visits: true });
+  publishSnapshots({ tickets: false, visits: false });
+  jest.advanceTimersByTime(60_000);
+  expect(restartedCollections).toEqual([]);
+});
+
+test('a listener that never becomes current is restarted after 2, 4 and 8 seconds', () => {
+  const { publishSnapshots, restartedCollections } = startListeners();
+  publishSnapshots({ tickets: true });
+  jest.advanceTimersByTime(14_000);
+  expect(restartedCollections).toEqual(['visits', 'visits', 'visits']);
+});
+
+test('the first load of an incremental query is not restarted', () => {
+  const { publishSnapshots, restartedCollections } = startListeners({ isIncremental: true });
+  publishSnapshots({ tickets: true });
+  jest.advanceTimersByTime(60_000);
+  expect(restartedCollections).toEqual([]);
 });

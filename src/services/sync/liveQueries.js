@@ -2,16 +2,22 @@ import { notifyManager } from '@tanstack/react-query';
 import { createStore } from 'zustand';
 import { subscribeFromStart } from './firstLoad';
 import { getQueryHash, getQueryKey, mergeRows } from './rows';
+import { createStallWatchdog } from './stallWatchdog';
 import { getNewestUpdatedAt, getResumeQuery, setWatermark } from './watermarks';
 
 const RESUBSCRIBE_DELAY_MS = 15_000;
-const STALL_TIMEOUT_MS = 2000;
 
 // Rules deny what is missing or no longer the member's to read. A standing query is theirs to read until their
 // membership says otherwise, so its denial means that their token has expired, and its saved rows stay.
 const getErrorStatus = (error, isStandingQuery) => {
   if (error.code !== 'permission-denied') return 'failed';
   return isStandingQuery ? 'unauthorized' : 'denied';
+};
+
+const pauseListener = (subscription) => {
+  subscription.stopListener?.();
+  subscription.status = 'catchingUp';
+  subscription.hasBeenCurrent = false;
 };
 
 const hasFailed = ({ status }) => ['unauthorized', 'failed'].includes(status);
@@ -44,7 +50,19 @@ export const createLiveQueries = ({
     subscription.bufferedRows = null;
   };
 
+  // One listener that stays behind while the others are current would hold back every query's rows. An incremental
+  // query that has never been current may just be large.
+  const findLagging = () => {
+    const all = [...subscriptions.values()];
+    if (!all.some(({ status }) => status === 'current')) return [];
+    return all.filter(
+      ({ query, status, hasBeenCurrent }) =>
+        status === 'catchingUp' && (hasBeenCurrent || (!query.isIncremental && hasWaitingCommands())),
+    );
+  };
+
   const flushSnapshots = () => {
+    watchdog.check();
     const all = [...subscriptions.values()];
     // Queries catch up one at a time, and a command cannot be previewed over rows that hold part of its result.
     const isCatchingUp = all.some(({ status }) => ['catchingUp', 'unauthorized'].includes(status));
@@ -64,19 +82,12 @@ export const createLiveQueries = ({
     onChange();
   };
 
-  // One listener that falls behind while the others are current would hold back every query's rows.
-  const restartIfStalled = (subscription) => {
-    const isConnected = [...subscriptions.values()].some(({ status }) => status === 'current');
-    if (isConnected) restartListeners((candidate) => candidate === subscription && candidate.status === 'catchingUp');
-  };
-
   const startListener = (subscription) => {
     const { query, hash } = subscription;
     const handleResult = ({ rows, isCurrent }) => {
       // Whatever made other listeners fail, such as an expired token, may be over.
       if (isCurrent && subscription.status !== 'current') restartListeners(hasFailed);
-      if (!isCurrent && subscription.status === 'current')
-        setTimeout(() => restartIfStalled(subscription), STALL_TIMEOUT_MS);
+      subscription.hasBeenCurrent ||= isCurrent;
       subscription.status = isCurrent ? 'current' : 'catchingUp';
       // Rows are archived, never deleted, so a document's empty snapshot does not replace its saved row.
       const isEmptyDocument = Boolean(query.id) && rows.length === 0;
@@ -94,8 +105,7 @@ export const createLiveQueries = ({
       subscription.stopListener = () => clearTimeout(timer);
       flushSnapshots();
     };
-    subscription.stopListener?.();
-    subscription.status = 'catchingUp';
+    pauseListener(subscription);
     const serverQuery = query.isIncremental ? getResumeQuery(queryClient, query) : query;
     subscription.stopListener = serverQuery
       ? api.subscribeToQuery(serverQuery, handleResult, handleError)
@@ -104,6 +114,7 @@ export const createLiveQueries = ({
 
   const restartListeners = (predicate) => [...subscriptions.values()].filter(predicate).forEach(startListener);
 
+  const watchdog = createStallWatchdog({ findLagging, restartListener: startListener });
   const unsubscribeFromSync = api.subscribeToSnapshotsInSync(flushSnapshots);
 
   return {
@@ -132,10 +143,7 @@ export const createLiveQueries = ({
     /** Stops the incremental queries during `action`, a bulk write, so that the cache is rebuilt and saved once. */
     pauseDirectoryDuring: async (action) => {
       const isIncremental = ({ query }) => query.isIncremental;
-      for (const subscription of [...subscriptions.values()].filter(isIncremental)) {
-        subscription.stopListener();
-        subscription.status = 'catchingUp';
-      }
+      [...subscriptions.values()].filter(isIncremental).forEach(pauseListener);
       try {
         return await action();
       } finally {
@@ -145,6 +153,7 @@ export const createLiveQueries = ({
     retryFailed: () => restartListeners(({ hash }) => errorStore.getState()[hash]),
     stop: () => {
       unsubscribeFromSync();
+      watchdog.reset();
       subscriptions.forEach((subscription) => subscription.stopListener());
       subscriptions.clear();
     },
