@@ -88,6 +88,13 @@ describe('the hospital field', () => {
   });
 });
 
+test('an invitation cannot be resent in its first minute', async () => {
+  await company.addRow('invites', inviteMember, { displayName: 'Ana', email: 'ana@example.org', role: 'technician' });
+  await renderManagerApp(company, 'team?filter=invited');
+
+  expect(await findButton('Resend')).toBeDisabled();
+});
+
 test('saving the company’s settings confirms them on the same screen', async () => {
   await submitForm('company', { 'On-call phone': '415 555 0199' }, 'Save settings');
   await screen.findByText('These settings are saved.');

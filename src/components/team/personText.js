@@ -11,7 +11,7 @@ export const formatWorkplace = ({ role, regionNames, hospitalName }) =>
 /** Returns the pills that say how free a technician is. */
 export const getWorkloadPills = ({ isAway, awayUntil, currentJob, jobs }) => [
   isAway && { label: `Away until ${formatCalendarDate(awayUntil)}`, tone: 'danger' },
-  currentJob && { label: currentJob.status === 'en_route' ? 'On the way' : 'On site', tone: 'primary' },
+  currentJob && { label: currentJob.status === 'en_route' ? 'Travelling' : 'On a job', tone: 'primary' },
   { label: formatCount(jobs.length, 'active job') },
 ];
 
