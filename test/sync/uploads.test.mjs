@@ -71,3 +71,16 @@ test('an upload that finishes after sign-out writes nothing to the stored queue'
   await waitForSync();
   assert.deepEqual(device.disk.values, expectedValues);
 });
+
+test('an upload that ends on a full disk is recorded once there is space, without a second transfer', async () => {
+  const { device, server, sendTicket, runUntil, runFor, waitForSync, uploadAttemptTimes } =
+    await startScenario('nurse');
+  await sendTicket({ attachments: [device.pickPhoto()] });
+  await runUntil(() => uploadAttemptTimes.length === 1);
+  device.disk.capacity = 0;
+  await runFor(10 * MINUTE_MS);
+  device.disk.capacity = Infinity;
+  await waitForSync();
+
+  assert.deepEqual([server.getRows('attachments')[0].uploadState, uploadAttemptTimes.length], ['uploaded', 1]);
+});

@@ -15,6 +15,8 @@ const POLL_INTERVAL_MS = 5000;
 export const startUploads = async (member, sync, { mediaStore, localFiles, storage, reportError }) => {
   const backoffStore = createPersistedStore(storage, getUserKey(member.id, 'uploadBackoff'), {});
   const progressStore = createStore(() => ({ activeId: null }));
+  // Attachments whose file the MediaStore has, but whose "uploaded" command is not stored yet.
+  const unrecordedIds = new Set();
   await backoffStore.persist.rehydrate();
 
   const setState = async (attachment, uploadState) => {
@@ -34,7 +36,7 @@ export const startUploads = async (member, sync, { mediaStore, localFiles, stora
     await backoffStore.setState({ [attachment.id]: { failureCount: failureCount + 1, retryAt } });
   };
 
-  const uploadFile = async (attachment) => {
+  const transferFile = async (attachment) => {
     const uri = await localFiles.getFileUri(getUploadPath(member.id, attachment));
     // The file was picked on another of this user's devices.
     if (!uri) return;
@@ -42,11 +44,22 @@ export const startUploads = async (member, sync, { mediaStore, localFiles, stora
     progressStore.setState({ activeId: attachment.id });
     try {
       await mediaStore.put({ key: attachment.storageKey, uri, mimeType: attachment.mimeType });
-      await setState(attachment, 'uploaded');
+      unrecordedIds.add(attachment.id);
     } catch {
       await recordFailure(attachment);
     } finally {
       progressStore.setState({ activeId: null });
+    }
+  };
+
+  const uploadFile = async (attachment) => {
+    if (!unrecordedIds.has(attachment.id)) await transferFile(attachment);
+    if (!unrecordedIds.has(attachment.id)) return;
+    try {
+      await setState(attachment, 'uploaded');
+      unrecordedIds.delete(attachment.id);
+    } catch {
+      // The disk is full. The next pass records the upload without a new transfer, and no attempt is used up.
     }
   };
 
