@@ -9,6 +9,13 @@ const LEGAL_PATH_PATTERN =
 const getStatusRank = (status) => STATUS_ORDER.indexOf(status);
 const sortById = (rows) => [...rows].sort((first, second) => (first.id < second.id ? -1 : 1));
 
+const selectStandingRows = (server, member, collection) =>
+  new Set(
+    getStandingQueries(member)
+      .filter((query) => query.collection === collection)
+      .flatMap(server.selectRows),
+  );
+
 /** Each stored command ran once, its text is on the server once unless it was refused, and a refusal was shown. */
 export const assertAppliedOnceOrRefused = ({ server }, devices, ledger) => {
   for (const id of ledger.confirmedIds) assert.ok(ledger.storedById.has(id), `Confirmed but not stored: id=${id}`);
@@ -102,6 +109,9 @@ export const assertFilesUploaded = ({ server, uploadedKeys }) => {
   }
 };
 
+export const assertOnline = ({ member, session: { sync } }) =>
+  assert.equal(sync.connectionStore.getState().status, 'online', `Not online: role=${member.role}`);
+
 /** The device shows exactly the server's rows, and its outbox holds nothing but refusals. */
 export const assertDeviceMatchesServer = ({ server }, { member, session: { sync } }) => {
   const queuedEntries = sync.outbox.getEntries().filter(({ refusal }) => !refusal);
@@ -109,7 +119,7 @@ export const assertDeviceMatchesServer = ({ server }, { member, session: { sync 
 
   const queries = getStandingQueries(member).filter(({ collection }) => collection !== 'receipts');
   for (const collection of new Set(queries.map((query) => query.collection))) {
-    const serverRows = new Set(queries.filter((query) => query.collection === collection).flatMap(server.selectRows));
+    const serverRows = selectStandingRows(server, member, collection);
     // Compared as JSON, which is how a saved row comes back.
     const [actual, expected] = [sync.getRows(collection), serverRows].map((rows) => JSON.stringify(sortById(rows)));
     if (actual !== expected) assert.deepEqual(JSON.parse(actual), JSON.parse(expected));
@@ -133,8 +143,10 @@ export const assertNoRollback = ({ server }, device, sync, ledger) => {
     );
     const [ticket] = server.selectRows({ collection: 'tickets', id: ticketId });
     const wasHandedOver = member.role === 'technician' && ticket.previousTechnicianIds.length > 0;
+    // A finished ticket leaves the device once enough newer ones have changed.
+    const hasLeftQueries = shownStatus === undefined && !selectStandingRows(server, member, 'tickets').has(ticket);
     assert.ok(
-      !isFromDevice || wasHandedOver,
+      !isFromDevice || wasHandedOver || hasLeftQueries,
       `Rolled back: role=${member.role} ticketId=${ticketId} applied=${toStatus} shown=${shownStatus}`,
     );
   }

@@ -38,7 +38,7 @@ const createLedger = () => ({
 
 /** Returns the `updatedAt` of the cached ticket that `command` acts on, or 0. */
 const getTicketUpdatedAt = ({ app, session }, { payload }) =>
-  app.findCachedRow(session.sync.queryClient, 'tickets', payload.ticketId)?.updatedAt ?? 0;
+  (session && app.findCachedRow(session.sync.queryClient, 'tickets', payload.ticketId))?.updatedAt ?? 0;
 
 /** True when the app was killed before it had saved a ticket that had just arrived and that the user acted on. */
 const hasLostUnsavedTicket = (device, ledger) =>
@@ -121,6 +121,7 @@ export const runSchedule = async (company, { seed, memberNames, steps }, databas
   assert.ifError(ledger.rollbackErrors[0]);
   assert.ifError(simulation.server.services.sent.errors[0]?.error);
   assert.ifError(simulation.reportedErrors.find(({ error }) => error.code !== 'SQLITE_FULL')?.error);
+  devices.forEach(invariants.assertOnline);
   devices.forEach((device) => invariants.assertDeviceMatchesServer(simulation, device));
   invariants.assertAppliedOnceOrRefused(simulation, devices, ledger);
   invariants.assertAppliedInOrder(simulation, devices, ledger);

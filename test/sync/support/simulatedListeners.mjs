@@ -10,6 +10,7 @@ export const createSimulatedListeners = ({ random, server }, device, appProcess)
   const listeners = new Set();
   const inSyncListeners = new Set();
   let isPublishScheduled = false;
+  let isNetworkDisabled = false;
 
   // The one security rule whose answer changes during a session: a technician loses a ticket's details with it.
   const isDenied = ({ ticketId, where = [] }) => {
@@ -21,7 +22,7 @@ export const createSimulatedListeners = ({ random, server }, device, appProcess)
 
   /** Returns true if the listener got a snapshot. */
   const updateListener = (listener) => {
-    if (device.network !== 'online') {
+    if (isNetworkDisabled || device.network !== 'online') {
       if (listener.isCurrent === false) return false;
       Object.assign(listener, { rows: [], isCurrent: false });
     } else if (!listener.isCurrent && random.nextInt(0, 3) === 0) {
@@ -55,6 +56,14 @@ export const createSimulatedListeners = ({ random, server }, device, appProcess)
 
   return {
     schedulePublish,
+    /** The SDK's `disableNetwork` and `enableNetwork`: every query falls behind, and then catches up. */
+    reconnect: async () => {
+      await appProcess.sleep(1);
+      isNetworkDisabled = true;
+      publishSnapshots();
+      isNetworkDisabled = false;
+      schedulePublish();
+    },
     subscribeToQuery: (query, onResult, onError) => {
       const listener = { query, onResult, onError };
       listeners.add(listener);

@@ -22,7 +22,7 @@ import {
 
 const NEXT_JOB_STATUSES = { accepted: 'en_route', en_route: 'on_site', on_site: 'in_progress' };
 const REPORT_OUTCOMES = ['repaired', 'repaired', 'repaired', 'no_fault_found', 'duplicate', 'beyond_repair'];
-// Below the number of recent tickets that a device keeps, so that none leaves its view by age.
+// With few tickets, devices often act on the same one.
 const MAX_TICKET_COUNT = 8;
 
 const pickItem = (items, choice) => items[choice % items.length];
