@@ -57,6 +57,15 @@ test('a resolved ticket asks the nurse whether the machine works', async () => {
   expect(await screen.findByText('Tom Tech has finished. Is the machine working?')).toBeOnTheScreen();
 });
 
+test('a resolved ticket’s card says when the machine is beyond repair', async () => {
+  const company = await createLiveCompany();
+  const ticket = await company.reportFault(company.nurse, company.machine);
+  await company.advanceTo(company.technician, ticket, 'resolved', { outcome: 'beyond_repair' });
+  await renderApp(company, company.nurse);
+
+  expect(await screen.findByText('Beyond repair')).toBeOnTheScreen();
+});
+
 test('a job that was handed back on the way shows the nurse no arrival time', async () => {
   const company = await createLiveCompany();
   const ticket = await company.advanceTo(
