@@ -34,17 +34,13 @@ export const AttentionCard = ({ item: { kind, row } }) => {
   const hospital = useRowsById('hospitals').get(row.hospitalId);
   const { title, icon, tone, routeName } = KINDS[kind];
   const subject = row.machine?.name ?? row.name ?? row.technician?.name;
+  const dateText = row.plannedStart ? formatDay(row.plannedStart) : row.endDate && formatCalendarDate(row.endDate);
   return (
     <RowCard
       icon={icon}
       iconTone={tone}
       title={title}
-      detail={joinDetails(
-        subject,
-        hospital?.name,
-        row.plannedStart && formatDay(row.plannedStart),
-        row.endDate && formatCalendarDate(row.endDate),
-      )}
+      detail={joinDetails(dateText, subject, hospital?.name)}
       onPress={() => navigation.navigate(routeName, { id: row.id })}
     />
   );

@@ -7,7 +7,8 @@ import { TrendChart } from './TrendChart';
 
 const TITLE = `Last ${DASHBOARD_DAY_COUNT} days`;
 
-export const PeriodFigures = ({ dashboard: { figures, days, sla, meanResolutionHours, closedCount, hospitals } }) => {
+export const PeriodFigures = ({ dashboard }) => {
+  const { figures, days, sla, meanResolutionHours, closedCount, overdueCount, hospitals } = dashboard;
   const navigation = useNavigation();
   if (figures.isLoading)
     return (
@@ -29,7 +30,11 @@ export const PeriodFigures = ({ dashboard: { figures, days, sla, meanResolutionH
     {
       label: 'SLA met',
       value: formatPercent(sla.metCount, sla.ticketCount),
-      note: joinDetails(`${sla.metCount} of ${sla.ticketCount}`, sla.loweredCount > 0 && `${sla.loweredCount} lowered`),
+      note: joinDetails(
+        `${sla.metCount} of ${sla.ticketCount}`,
+        overdueCount > 0 && `${overdueCount} still overdue`,
+        sla.loweredCount > 0 && `${sla.loweredCount} lowered`,
+      ),
       onPress: () => showResolved(),
     },
   ];

@@ -27,7 +27,7 @@ const ManagerTicket = ({ ticket }) => {
   return (
     <TicketPage
       ticket={ticket}
-      headline={ticket.isLocalOnly ? 'Saved on this device. Technicians cannot see it yet.' : getStatusSentence(ticket)}
+      headline={ticket.isPending ? 'Saved on this device. Nobody else has it yet.' : getStatusSentence(ticket)}
       moreActions={moreActions}
       background={contacts}
       footer={isUnfinished(ticket) && <DispatchButtons ticket={ticket} />}
