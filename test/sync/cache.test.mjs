@@ -51,6 +51,19 @@ test('a disk that fills up does not stop the batches that are already queued', a
   assert.equal(getServerComments().length, 101);
 });
 
+test('a refusal that arrives on a full disk is stored once there is space', async () => {
+  const { device, createId, sendTicket, runFor, restartApp, getOutboxEntries } = await startScenario('nurse');
+  await sendTicket({ machineId: createId() });
+  device.disk.capacity = 0;
+  await runFor(MINUTE_MS);
+  device.disk.capacity = Infinity;
+  await runFor(MINUTE_MS);
+  device.setNetwork('offline');
+  await restartApp();
+
+  assert.equal(getOutboxEntries()[0].refusal?.code, 'not_found');
+});
+
 const startFullDiskScenario = async () => {
   const scenario = await startScenario('nurse');
   const fullDevice = await scenario.addSyncedDevice(scenario.manager);

@@ -50,6 +50,15 @@ export const createOutbox = ({ member, storage, clock, freeSpace }) => {
     if (await isStored(entry)) await storage.setItem(entry.key, serializeEntry(entry));
   };
 
+  // A full disk must not stop the queue. The next call tries again, and after a restart the server repeats the outcome.
+  const unstoredEntries = [];
+  const storeOutcomes = (entries) =>
+    Promise.all(
+      [...unstoredEntries.splice(0), ...entries].map((entry) =>
+        storeOutcome(entry).catch(() => unstoredEntries.push(entry)),
+      ),
+    );
+
   return {
     store,
     getEntries,
@@ -88,8 +97,7 @@ export const createOutbox = ({ member, storage, clock, freeSpace }) => {
         const answered = outcomes
           .filter(({ commandId }) => unsentById.has(commandId))
           .map(({ commandId, receivedAt, refusal }) => ({ ...unsentById.get(commandId), receivedAt, refusal }));
-        // A full disk must not stop the queue. After a restart, the server repeats an outcome that was not stored.
-        await Promise.allSettled(answered.map(storeOutcome));
+        await storeOutcomes(answered);
         updateEntries({ changed: answered });
       }),
     remove: (entries) =>
