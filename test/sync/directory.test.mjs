@@ -77,3 +77,15 @@ test('machines are fetched again after another tab has saved an older directory'
   await waitForSync();
   assert.equal(countMachinesIn('Theatre'), MACHINE_COUNT);
 });
+
+test('the directory is saved whole after another tab has erased it', async () => {
+  const scenario = await startDirectoryScenario({ platform: 'web' });
+  const { device, machines, moveMachines, restartApp, getShownRows } = scenario;
+  const expectedCount = getShownRows('machines').length;
+  scenario.getStoredKeys(':cache:').forEach((key) => device.disk.values.delete(key));
+  await moveMachines([machines[0]], 'Theatre');
+  device.setNetwork('offline');
+  await restartApp();
+
+  assert.equal(getShownRows('machines').length, expectedCount);
+});

@@ -7,7 +7,7 @@ import { shallow } from 'zustand/shallow';
 import { getUserKey } from '../../config/storageKeys';
 import { createChunkedStorage } from '../../store/chunkedStorage';
 import { keepFirstPage } from './cacheEviction';
-import { applyDirectoryChanges, findDirectoryChanges } from './directoryChanges';
+import { applyChanges, createEmptyChanges, updateChanges } from './directoryChanges';
 
 const CACHE_KEY_PATTERN = new RegExp(`^${getUserKey('[^:]+', 'cache:')}`);
 
@@ -66,22 +66,28 @@ export const createCachePersistence = ({ member, queryClient, storage }) => {
     return { directory: queries.filter(isDirectoryQuery), work: queries.filter((query) => !isDirectoryQuery(query)) };
   };
 
+  const readChanges = async () => {
+    const stored = await chunkedStorage
+      .getItem(changesKey)
+      .then(JSON.parse)
+      .catch(() => null);
+    return stored?.buster === buster ? stored.changes : {};
+  };
+
   const restoreDirectory = async () => {
     await readQueries(directoryKey);
     baseQueries = dehydrateQueries().directory;
-    const stored = JSON.parse(await chunkedStorage.getItem(changesKey));
-    if (stored?.buster === buster) applyDirectoryChanges(queryClient, stored.changes);
+    applyChanges(queryClient, baseQueries, await readChanges());
   };
 
   const writeDirectory = async (key, queries) => {
-    const changes = findDirectoryChanges(queries, baseQueries);
-    if (changes) {
-      await chunkedStorage.setItem(changesKey, JSON.stringify({ buster, changes }));
-      return;
+    let changes = updateChanges(await readChanges(), queries, baseQueries);
+    if (!changes) {
+      await writeQueries(key, queries);
+      baseQueries = queries;
+      changes = createEmptyChanges(queries);
     }
-    await writeQueries(key, queries);
-    baseQueries = queries;
-    await chunkedStorage.removeItem(changesKey);
+    await chunkedStorage.setItem(changesKey, JSON.stringify({ buster, changes }));
   };
 
   const saveIfChanged = async (key, queries, write) => {

@@ -2,40 +2,46 @@ import { indexRows, mergeRows } from './rows';
 import { getNewestUpdatedAt } from './watermarks';
 
 /**
- * The rows of one incremental query that differ from its saved ones.
- * @typedef {object} DirectoryChange
- * @property {Array} queryKey
- * @property {object[]} rows
- * @property {number} baseUpdatedAt The newest `updatedAt` of the saved rows.
+ * By query hash, the `rows` that differ from the saved directory, and that directory's newest `updatedAt`.
+ * @typedef {Object<string, { baseUpdatedAt: number, rows: object[] }>} DirectoryChanges
  */
 
-export const MAX_CHANGED_ROW_COUNT = 200;
+const MAX_CHANGED_ROW_COUNT = 200;
 
 /**
- * Compares two lists of dehydrated queries. Returns null when the directory must be saved whole: a query has no saved
- * rows, or too many rows have changed.
- * @returns {DirectoryChange[]|null}
+ * Returns the changes of a directory that has just been saved whole. `queries` are dehydrated queries.
+ * @returns {DirectoryChanges}
  */
-export const findDirectoryChanges = (queries, savedQueries) => {
-  const changes = [];
-  for (const { queryKey, queryHash, state } of queries) {
-    const savedRows = savedQueries.find((savedQuery) => savedQuery.queryHash === queryHash)?.state.data;
-    if (!savedRows) return null;
+export const createEmptyChanges = (queries) =>
+  Object.fromEntries(
+    queries.map(({ queryHash, state }) => [queryHash, { baseUpdatedAt: getNewestUpdatedAt(state.data), rows: [] }]),
+  );
 
-    const savedRowsById = indexRows(savedRows);
-    const rows = state.data.filter((row) => row !== savedRowsById.get(row.id));
-    if (rows.length > 0) changes.push({ queryKey, rows, baseUpdatedAt: getNewestUpdatedAt(savedRows) });
+/**
+ * Returns `savedChanges` with the rows of `queries` that differ from `baseQueries`. Returns null when the directory
+ * must be saved whole: too many rows differ, or another browser tab has erased it or saved an older one.
+ * @returns {DirectoryChanges|null}
+ */
+export const updateChanges = (savedChanges, queries, baseQueries) => {
+  const changes = {};
+  for (const { queryHash, state } of queries) {
+    const baseRows = baseQueries.find((baseQuery) => baseQuery.queryHash === queryHash)?.state.data;
+    const saved = savedChanges[queryHash];
+    if (!baseRows || !saved || saved.baseUpdatedAt < getNewestUpdatedAt(baseRows)) return null;
+
+    const baseRowsById = indexRows(baseRows);
+    changes[queryHash] = { ...saved, rows: state.data.filter((row) => row !== baseRowsById.get(row.id)) };
   }
-  return changes.flatMap(({ rows }) => rows).length <= MAX_CHANGED_ROW_COUNT ? changes : null;
+  return Object.values(changes).flatMap(({ rows }) => rows).length <= MAX_CHANGED_ROW_COUNT ? changes : null;
 };
 
-/** Merges `changes` into the restored directory. */
-export const applyDirectoryChanges = (queryClient, changes) => {
-  for (const { queryKey, rows, baseUpdatedAt } of changes) {
-    const savedRows = queryClient.getQueryData(queryKey);
-    // Another browser tab may have saved older rows since. They then fail the watermark check, and are fetched again.
-    if (savedRows && getNewestUpdatedAt(savedRows) >= baseUpdatedAt) {
-      queryClient.setQueryData(queryKey, mergeRows([rows, savedRows]));
+/** Merges `changes` into the cached rows of `baseQueries`, which have just been restored. */
+export const applyChanges = (queryClient, baseQueries, changes) => {
+  for (const { queryKey, queryHash, state } of baseQueries) {
+    const change = changes[queryHash];
+    // Rows that are older than the changes expect are left to fail the watermark check, and are fetched again.
+    if (change?.rows.length > 0 && getNewestUpdatedAt(state.data) >= change.baseUpdatedAt) {
+      queryClient.setQueryData(queryKey, mergeRows([change.rows, state.data]));
     }
   }
 };
