@@ -20,6 +20,12 @@ const NO_FIREBASE = { regex: '^@?firebase', message: 'Only src/api and functions
 const NO_REACT = { regex: '^(react|expo)', message: 'The domain is plain JavaScript.' };
 const NO_BARRELS = { regex: '^(lucide-react-native|date-fns)$', message: 'Import one icon or function at a time.' };
 
+const NO_RAW_TEXT = {
+  selector:
+    'JSXElement[openingElement.name.name!=/Text$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=/Literal$/])',
+  message: 'Text outside a text component works in a browser, but is an error on a phone.',
+};
+
 const restrictImports = (files, patterns) => ({
   files,
   rules: { 'no-restricted-imports': ['error', { patterns: [NO_DEV_CODE, NO_BARRELS, ...patterns] }] },
@@ -42,6 +48,7 @@ module.exports = defineConfig([
     rules: {
       eqeqeq: 'error',
       'prefer-const': 'error',
+      'no-restricted-syntax': ['error', NO_RAW_TEXT],
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true }, 'newlines-between': 'never' }],
       'import/no-named-as-default': 'off',

@@ -21,7 +21,7 @@ export const RenewalNotice = ({ contract }) => {
           label="Renew it"
           isFlexible
           onPress={() => navigation.navigate('ContractForm', { renewedId: contract.id })}
-        />{' '}
+        />
         <CommandButton
           isFlexible
           variant="secondary"
