@@ -1,5 +1,5 @@
 /** The format version of everything stored on the device. Raising it requires a migration. */
-export const STORAGE_VERSION = 1;
+const STORAGE_VERSION = 1;
 
 /** Returns the key of a value that belongs to the device. */
 export const getDeviceKey = (name) => `mendward:v${STORAGE_VERSION}:${name}`;

@@ -19,7 +19,7 @@ const interceptFramePrint = () => {
 };
 
 /** Calls `startPrinting`, and resolves to the HTML that the app in `page` sends to the print dialog. */
-export const capturePrintedHtml = async (page, startPrinting) => {
+const capturePrintedHtml = async (page, startPrinting) => {
   await page.evaluate(interceptFramePrint);
   await startPrinting();
   return (await page.waitForFunction(() => window.printedHtml)).jsonValue();

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const MAX_NAME_LENGTH = 200;
+const MAX_NAME_LENGTH = 200;
 export const MAX_NOTE_LENGTH = 2000;
 
 /** A document id. The pattern excludes "/" and Firestore's reserved "__name__" form. */

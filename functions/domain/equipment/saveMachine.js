@@ -5,7 +5,7 @@ import { createOptionalTextSchema, createSelectionSchema, dateSchema, idSchema }
 import { getModelName } from './saveModel.js';
 
 /** Returns the fields that a new machine row starts with and that no form edits. */
-export const getNewMachineDefaults = (machineId, now) => ({
+const getNewMachineDefaults = (machineId, now) => ({
   labelCode: machineId,
   status: 'operational',
   retiredAt: null,

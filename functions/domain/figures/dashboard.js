@@ -8,7 +8,7 @@ export const DASHBOARD_DAY_COUNT = 30;
 const EMPTY_COUNTS = { opened: 0, resolved: 0, slaMet: 0, lowered: 0, closed: 0, closedResolutionMs: 0, open: 0 };
 
 /** Returns the first of the dashboard's 30 days, which end with `today`. */
-export const getDashboardStartDate = (today) => shiftDate(today, 1 - DASHBOARD_DAY_COUNT);
+const getDashboardStartDate = (today) => shiftDate(today, 1 - DASHBOARD_DAY_COUNT);
 
 /** Returns the query for the daily figures of the dashboard's period. */
 export const getFiguresQuery = (member, today) => ({

@@ -10,17 +10,15 @@ import { compressVideo, getVideoSeconds } from './videoCompression';
 const JPEG_QUALITY = 0.8;
 
 /** Scales a photo down to `maxEdgePixels`. Re-encoding applies its EXIF orientation and drops all metadata. */
-export const compressPhoto = async (
-  { uri, width, height },
-  { maxEdgePixels = MEDIA_LIMITS.photo.maxEdgePixels, base64 = false } = {},
-) => {
+const compressPhoto = async ({ uri, width, height }) => {
+  const { maxEdgePixels } = MEDIA_LIMITS.photo;
   const context = ImageManipulator.manipulate(uri);
 
   if (Math.max(width, height) > maxEdgePixels) {
     context.resize(width >= height ? { width: maxEdgePixels } : { height: maxEdgePixels });
   }
   const image = await context.renderAsync();
-  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64 });
+  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
   return { ...saved, mimeType: 'image/jpeg' };
 };
 
