@@ -17,7 +17,10 @@ test('acceptance 8: after Start travel, staff see an ETA that updates as the tec
     openApp(company.technician, LOCATION_GRANTED),
     openApp(company.nurse),
   ]);
+  // A running app can read 0 from the clock during its installation, and treats that as the time being set back.
+  await technician.page.goto('about:blank');
   await technician.page.clock.install();
+  await technician.page.goto('/');
   await nurse.tap(TICKET_CARD);
   await technician.tap(TICKET_CARD);
   await technician.tap('Start travel');
