@@ -74,6 +74,9 @@ test('acceptance 7: of two technicians who accept one offer, one sees "Already t
   await expect(loser.getRadio('Assigned · 0')).toBeVisible();
   await expect(winner.getText('Not yours yet')).toHaveCount(0);
   await expect(winner.getRadio('Assigned · 1')).toBeVisible();
+
+  await loser.tap(/Already taken/);
+  await expect(loser.getText(new RegExp(`^Ticket ${ticket.reference}`))).toBeVisible();
 });
 
 test('acceptance 9: a report filed offline resolves the ticket and makes the machine operational', async ({

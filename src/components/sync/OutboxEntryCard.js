@@ -1,4 +1,4 @@
-import { getCommandDefinition } from '@mendward/domain';
+import { getCommandDefinition, getTicketReference } from '@mendward/domain';
 import { useRowsById } from '../../hooks/useRows';
 import { formatDateTime, joinDetails } from '../../utils/format';
 import { AppText, Button, ConfirmButton, ErrorText, Row, RowCard } from '../common';
@@ -6,14 +6,19 @@ import { AppText, Button, ConfirmButton, ErrorText, Row, RowCard } from '../comm
 export const OutboxEntryCard = ({ entry, onRetry, onDismiss }) => {
   const { command, refusal } = entry;
   const definition = getCommandDefinition(command.type);
-  const ticket = useRowsById('tickets').get(command.payload.ticketId);
-  const machine = useRowsById('machines').get(command.payload.machineId) ?? ticket?.machine;
+  const { ticketId, machineId } = command.payload;
+  const ticket = useRowsById('tickets').get(ticketId);
+  const machine = useRowsById('machines').get(machineId) ?? ticket?.machine;
   const userText = definition?.getUserText?.(command.payload);
 
   return (
     <RowCard
       title={definition?.label ?? 'Change'}
-      detail={joinDetails(machine?.name, formatDateTime(command.at))}
+      detail={joinDetails(
+        ticketId && `Ticket ${getTicketReference(ticketId)}`,
+        machine?.name,
+        formatDateTime(command.at),
+      )}
       tone={refusal && 'danger'}
       pills={[!refusal && { label: 'Waiting to send', tone: 'warning' }]}
     >

@@ -2,6 +2,7 @@ import { formatCount, ROLE_LABELS } from '@mendward/domain';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import LogOut from 'lucide-react-native/icons/log-out';
 import User from 'lucide-react-native/icons/user';
+import { Platform } from 'react-native';
 import { ChoiceField, ConfirmButton, DetailList, Page, RowCard, toOptions } from '../../components/common';
 import { AwayField } from '../../components/team/AwayField';
 import { LeaveCompanyButton } from '../../components/team/LeaveCompanyButton';
@@ -22,6 +23,12 @@ export const ProfileScreen = ({ navigation }) => {
   const { unsentEntries, refusedEntries, pendingUploads, failedUploads } = useSyncStatus();
   const unsentCount = [unsentEntries, refusedEntries, pendingUploads, failedUploads].flat().length;
   const unsentText = `${formatCount(unsentCount, 'item')} not sent yet`;
+
+  // A browser keeps the address, which would open the next user's session on this screen.
+  const signOut = () => {
+    if (Platform.OS === 'web') window.history.replaceState(null, '', '/');
+    return account.signOut();
+  };
 
   return (
     <Page title="Profile">
@@ -55,7 +62,7 @@ export const ProfileScreen = ({ navigation }) => {
         }
         confirmLabel="Yes, sign out"
         confirmVariant="primary"
-        onConfirm={account.signOut}
+        onConfirm={signOut}
       />
       {member.role === 'admin' && <LeaveCompanyButton />}
     </Page>

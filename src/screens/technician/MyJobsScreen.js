@@ -21,7 +21,7 @@ const EMPTY_MESSAGES = {
 
 export const MyJobsScreen = ({ navigation, route }) => {
   const now = useNow();
-  const tab = route.params?.tab in EMPTY_MESSAGES ? route.params.tab : 'assigned';
+  const tab = Object.keys(EMPTY_MESSAGES).includes(route.params?.tab) ? route.params.tab : 'assigned';
   const jobs = useJobs(tab);
   const showTab = (value) => navigation.setParams({ tab: value });
   const todayCount = jobs.today.rows.length;
