@@ -103,7 +103,8 @@ export const createLiveQueries = ({
 
       const timer = setTimeout(() => startListener(subscription), RESUBSCRIBE_DELAY_MS);
       subscription.stopListener = () => clearTimeout(timer);
-      flushSnapshots();
+      // Deferred, because other snapshots of the change that caused a denial may still follow.
+      setTimeout(flushSnapshots, 0);
     };
     pauseListener(subscription);
     const serverQuery = query.isIncremental ? getResumeQuery(queryClient, query) : query;

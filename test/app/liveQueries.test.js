@@ -8,11 +8,12 @@ afterEach(() => jest.useRealTimers());
 const startListeners = (visitQueryOptions) => {
   const listenersByCollection = {};
   const restartedCollections = [];
+  const onChange = jest.fn();
   let onSnapshotsInSync;
   const api = {
-    subscribeToQuery: ({ collection }, onResult) => {
+    subscribeToQuery: ({ collection }, onResult, onError) => {
       if (listenersByCollection[collection]) restartedCollections.push(collection);
-      listenersByCollection[collection] = onResult;
+      listenersByCollection[collection] = { onResult, onError };
       return () => {};
     },
     subscribeToSnapshotsInSync: (listener) => (onSnapshotsInSync = listener),
@@ -22,18 +23,18 @@ const startListeners = (visitQueryOptions) => {
     queryClient: new QueryClient(),
     standingQueries: [],
     hasWaitingCommands: () => true,
-    onChange: () => {},
+    onChange,
   });
   liveQueries.subscribe({ collection: 'tickets' });
   liveQueries.subscribe({ collection: 'visits', ...visitQueryOptions });
 
   const publishSnapshots = (isCurrentByCollection) => {
     for (const [collection, isCurrent] of Object.entries(isCurrentByCollection)) {
-      listenersByCollection[collection]({ rows: [], isCurrent });
+      listenersByCollection[collection].onResult({ rows: [], isCurrent });
     }
     onSnapshotsInSync();
   };
-  return { publishSnapshots, restartedCollections };
+  return { listenersByCollection, onChange, publishSnapshots, restartedCollections };
 };
 
 test('a listener that falls behind alone is restarted', () => {
@@ -64,4 +65,14 @@ test('the first load of an incremental query is not restarted', () => {
   publishSnapshots({ tickets: true });
   jest.advanceTimersByTime(60_000);
   expect(restartedCollections).toEqual([]);
+});
+
+test('a denial between two snapshots of one change does not publish the first alone', () => {
+  const { listenersByCollection, onChange } = startListeners();
+  listenersByCollection.tickets.onResult({ rows: [], isCurrent: true });
+  listenersByCollection.visits.onError({ code: 'permission-denied' });
+  expect(onChange).not.toHaveBeenCalled();
+
+  jest.advanceTimersByTime(0);
+  expect(onChange).toHaveBeenCalledTimes(1);
 });
