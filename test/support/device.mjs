@@ -1,3 +1,4 @@
+import { getStandingQueries } from '@mendward/domain';
 import { LOOPBACK_HOST } from '../../dev/environment.mjs';
 import { fetchLatestCode } from '../../dev/standIns/inbox.mjs';
 import { emulatorServices } from './emulatorServices.mjs';
@@ -116,14 +117,20 @@ export const openDevice = async (browser, contextOptions = {}) => {
   };
 };
 
-// The Firestore emulator reruns a closed page's queries after every write, until the rules deny them.
+// The Firestore emulator reruns a closed page's query after every write to its collection, until the rules deny it.
 const dropEmulatorListeners = async (email) => {
-  const { database } = emulatorServices;
-  const saveMember = (member) => database.runTransaction(async ({ setRow }) => setRow('memberships', member));
-  for (const member of await database.findRows({ collection: 'memberships', where: [['email', '==', email]] })) {
-    await saveMember({ ...member, active: false });
-    await saveMember(member);
-  }
+  const { findRows, runTransaction } = emulatorServices.database;
+  const [member] = await findRows({ collection: 'memberships', where: [['email', '==', email]] });
+  if (!member) return;
+
+  const collections = new Set([...getStandingQueries(member).map((query) => query.collection), 'figures', 'reports']);
+  const id = `${member.id}-probe`;
+  await runTransaction(async ({ setRow }) => setRow('memberships', { ...member, active: false }));
+  await runTransaction(async ({ setRow }) => collections.forEach((collection) => setRow(collection, { id })));
+  await runTransaction(async ({ setRow, deleteRow }) => {
+    collections.forEach((collection) => deleteRow(collection, id));
+    setRow('memberships', member);
+  });
 };
 
 /** Closes `devices` and ends their listeners, which would otherwise slow whatever runs next. */
