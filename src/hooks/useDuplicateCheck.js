@@ -1,4 +1,4 @@
-import { getModelName, normalizeText } from '@mendward/domain';
+import { ALREADY_IN_TEAM, ALREADY_INVITED, getModelName, normalizeText } from '@mendward/domain';
 import { useRows } from './useRows';
 
 // `getKeyParts` returns nothing for a row that cannot be compared.
@@ -20,12 +20,12 @@ const CHECKS = {
   },
   memberships: {
     field: 'email',
-    message: 'Someone with this address is already under Team.',
+    message: ALREADY_IN_TEAM.refusal.message,
     getKeyParts: ({ email }) => [email],
   },
   invites: {
     field: 'email',
-    message: 'This address already has an invitation.',
+    message: ALREADY_INVITED.refusal.message,
     getKeyParts: ({ email, status = 'pending' }) => [email, status],
   },
 };

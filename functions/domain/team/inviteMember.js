@@ -10,6 +10,9 @@ import { getAccessFields } from './membership.js';
 const MAX_DAILY_INVITE_COUNT = 300;
 const MAX_SEND_COUNT = 3;
 
+export const ALREADY_IN_TEAM = refuse('already_in_team', 'Someone with this address is already under Team.');
+export const ALREADY_INVITED = refuse('already_invited', 'This address already has an invitation.');
+
 export const inviteMember = {
   type: 'invite.create',
   label: 'Invitation',
@@ -49,8 +52,8 @@ export const inviteMember = {
       }),
       findRows({ collection: 'invites', where: [['sentAt', '>', now - DAY_MS]] }),
     ]);
-    if (members.length > 0) return refuse('already_in_team', 'Someone with this address is already under Team.');
-    if (pendingInvites.length > 0) return refuse('already_invited', 'This address already has an invitation.');
+    if (members.length > 0) return ALREADY_IN_TEAM;
+    if (pendingInvites.length > 0) return ALREADY_INVITED;
     if (recentInvites.filter((invite) => invite.email === email).length >= MAX_SEND_COUNT) {
       return refuse('rate_limited', `One address can be invited ${MAX_SEND_COUNT} times a day.`);
     }

@@ -5,28 +5,20 @@ export const copyHospital = ({ id, region, name, address, lat, lng, contactName,
   hospital: { name, address, lat, lng, contactName, contactPhone, regionName },
 });
 
+const MACHINE_FIELDS = [
+  'name',
+  'kind',
+  'modelId',
+  'serial',
+  'assetTag',
+  'udi',
+  'location',
+  'isProvisional',
+  'recentServices',
+];
+
 /** Returns the machine fields that a ticket carries. */
-export const copyMachine = ({
-  name,
-  kind,
-  modelId,
-  serial,
-  assetTag,
-  udi,
-  location,
-  isProvisional,
-  recentServices,
-}) => ({
-  name,
-  kind,
-  modelId,
-  serial,
-  assetTag,
-  udi,
-  location,
-  isProvisional,
-  recentServices,
-});
+export const copyMachine = (machine) => Object.fromEntries(MACHINE_FIELDS.map((field) => [field, machine[field]]));
 
 /** Returns the fields that name `member` as the technician of a ticket or visit. */
 export const copyTechnician = (member) => ({

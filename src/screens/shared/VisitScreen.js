@@ -13,7 +13,7 @@ import { useMember } from '../../hooks/useSession';
 const MIN_SEARCHABLE_COUNT = 8;
 
 // The list is sorted by these fields, and a technician works through one ward at a time.
-const getSearchFields = ({ location, name, serial, assetTag }) => [location, name, serial, assetTag];
+const getSearchFields = ({ location, name, serial }) => [location, name, serial];
 
 const VisitDetails = ({ visit, navigation }) => {
   const member = useMember();
